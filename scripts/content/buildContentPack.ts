@@ -1,0 +1,16 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { CONTENT_FORMAT_VERSION, contentPackSchema, type ContentPack } from '../../src/domain/content/contentPack';
+import { buildDictionary } from './dictionary/buildDictionary';
+
+export function buildContentPack(contentDirectory: string): ContentPack {
+  const versionJson = readFileSync(path.join(contentDirectory, 'version.json'), 'utf8');
+  const { version } = contentPackSchema.pick({ version: true }).parse(JSON.parse(versionJson));
+  return contentPackSchema.parse({
+    formatVersion: CONTENT_FORMAT_VERSION,
+    version,
+    tables: {
+      ...buildDictionary(contentDirectory),
+    },
+  } satisfies ContentPack);
+}

@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
+export type CalendarDate = string;
+
+export const CHINA_UTC_OFFSET_MINUTES = 480;
+const MILLISECONDS_PER_MINUTE = 60_000;
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+export function getCalendarDate(timestamp: number, utcOffsetMinutes: number): CalendarDate {
+  return new Date(timestamp + utcOffsetMinutes * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 10);
+}
+
+// `Date.parse` reads a CalendarDate as UTC midnight, where every day has the same length.
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return getCalendarDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 0);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
+const DATE_PATTERNS = {
+  short: 'd MMM',
+  weekday: 'EEE d MMM',
+  long: 'd MMM yyyy',
+  full: 'EEE d MMM yyyy',
+};
+
+export function formatDate(date: CalendarDate, style: keyof typeof DATE_PATTERNS): string {
+  return format(parseISO(date), DATE_PATTERNS[style]);
+}

@@ -1,0 +1,5 @@
+export type HapticEffect = 'tick' | 'capture' | 'alert';
+
+export interface Haptics {
+  playEffect(effect: HapticEffect): void;
+}

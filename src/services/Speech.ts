@@ -1,0 +1,5 @@
+export interface Speech {
+  /** Replaces any current utterance. Never rejects. */
+  speakMandarin(text: string): Promise<'started' | 'noVoice' | 'failed'>;
+  stopSpeaking(): void;
+}
