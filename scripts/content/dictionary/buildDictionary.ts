@@ -1,9 +1,15 @@
-import path from 'node:path';
-import { dictionarySchema, type Dictionary } from '../../../src/domain/menu/dictionary';
-import { readTable } from '../readTable';
+import type { Dictionary } from '../../../src/domain/menu/dictionary';
+import { createPinyinGenerator } from './createPinyinGenerator';
+import { generateCharacterVariants } from './generateCharacterVariants';
+import { readDictionaryTables } from './readDictionaryTables';
 
 export function buildDictionary(contentDirectory: string): Dictionary {
+  const tables = readDictionaryTables(contentDirectory);
+  const generatePinyin = createPinyinGenerator(tables.pinyinOverrides);
   return {
-    ingredients: readTable(path.join(contentDirectory, 'ingredients.tsv'), dictionarySchema.shape.ingredients.element),
+    ingredients: tables.ingredients,
+    dishes: tables.dishes.map(dish => ({ ...dish, pinyin: generatePinyin(dish.zh) })),
+    terms: tables.terms,
+    characterVariants: generateCharacterVariants(tables),
   };
 }

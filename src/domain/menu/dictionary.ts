@@ -1,7 +1,72 @@
 import { z } from 'zod';
+import { ALLERGEN_IDS } from '../allergens/allergen';
+
+/** The allergens, and what diets need besides: `meat` is any flesh that has no tag of its own. */
+export const FOOD_TAGS = [...ALLERGEN_IDS, 'beef', 'meat', 'animal_product'] as const;
+
+// prettier-ignore
+export const CUISINES = [
+  'home', 'sichuan', 'hunan', 'cantonese', 'chaoshan', 'hakka', 'hong_kong', 'shanghai', 'jiangsu', 'zhejiang', 'anhui',
+  'fujian', 'taiwan', 'shandong', 'beijing', 'northern', 'dongbei', 'northwest', 'xinjiang', 'mongolian', 'tibetan',
+  'yunnan', 'guizhou', 'guangxi', 'hainan', 'hubei', 'jiangxi', 'japanese', 'korean', 'southeast_asian', 'indian',
+  'western',
+] as const;
+
+// prettier-ignore
+export const COURSES = [
+  'cold', 'meat', 'poultry', 'seafood', 'vegetable', 'tofu_egg', 'soup', 'noodle', 'rice', 'dumpling', 'bread',
+  'dim_sum', 'breakfast', 'hot_pot', 'dip', 'grill', 'snack', 'dessert', 'tea_coffee', 'soft_drink', 'alcohol',
+] as const;
+
+// prettier-ignore
+const TERM_KINDS = [
+  'protein', 'food', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute', 'brand',
+  'portion', 'marketing', 'connector', 'heading', 'word',
+] as const;
+
+const textSchema = z.string().min(1);
+const foodTagsSchema = z.array(z.enum(FOOD_TAGS));
+
+export const ingredientSchema = z.object({
+  id: textSchema,
+  en: textSchema,
+  contains: foodTagsSchema,
+  mayContain: foodTagsSchema,
+});
+
+const entrySchema = z.object({
+  zh: textSchema,
+  en: textSchema,
+  ingredientIds: z.array(textSchema),
+  optionalIngredientIds: z.array(textSchema),
+  aliases: z.array(textSchema),
+});
+
+export const dishSchema = entrySchema.extend({
+  id: textSchema,
+  pinyin: textSchema,
+  description: textSchema,
+  cuisine: z.enum(CUISINES),
+  course: z.enum(COURSES),
+  spiceLevel: z.int().min(0).max(3),
+});
+
+export const termSchema = entrySchema.extend({ kind: z.enum(TERM_KINDS) });
+
+export const characterVariantSchema = z.object({ variant: textSchema, simplified: textSchema });
 
 export const dictionarySchema = z.object({
-  ingredients: z.array(z.object({ id: z.string(), en: z.string() })),
+  ingredients: z.array(ingredientSchema),
+  dishes: z.array(dishSchema),
+  terms: z.array(termSchema),
+  characterVariants: z.array(characterVariantSchema),
 });
 
 export type Dictionary = z.infer<typeof dictionarySchema>;
+export type Ingredient = z.infer<typeof ingredientSchema>;
+export type Dish = z.infer<typeof dishSchema>;
+export type Term = z.infer<typeof termSchema>;
+export type TermKind = Term['kind'];
+export type Cuisine = Dish['cuisine'];
+export type Course = Dish['course'];
+export type FoodTag = (typeof FOOD_TAGS)[number];

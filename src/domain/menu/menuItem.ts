@@ -1,0 +1,50 @@
+import type { Dish, Ingredient } from './dictionary';
+import type { Frame } from './recognizedPage';
+
+/**
+ * - `exact`: one dictionary dish, portion and marketing words aside.
+ * - `approximate`: the same, after correcting one misread character.
+ * - `partial`: some of the name is in the dictionary.
+ * - `none`: none of it is.
+ */
+export type MatchType = 'exact' | 'approximate' | 'partial' | 'none';
+
+export interface IngredientList {
+  usual: Ingredient[];
+  optional: Ingredient[];
+}
+
+export interface MenuWord {
+  zh: string;
+  /** Null for text that is not in the dictionary. */
+  en: string | null;
+  /** What the word states, not what it only suggests. */
+  ingredients: Ingredient[];
+}
+
+export type MenuPrice =
+  | {
+      kind: 'fixed';
+      /** Yuan, as a decimal string. */
+      amount: string;
+      portion: { zh: string; en: string } | null;
+      unit: { zh: string; en: string; isWeight: boolean } | null;
+    }
+  | { kind: 'market' };
+
+export interface MenuItem {
+  /** The name as recognised, before any correction. */
+  sourceText: string;
+  /** Equal for the same name in any script, width or spacing. */
+  normalizedName: string;
+  en: string;
+  matchType: MatchType;
+  /** Set for exact and approximate matches only. */
+  dish: Dish | null;
+  words: MenuWord[];
+  /** The characters that nothing explains. */
+  unknownText: string;
+  prices: MenuPrice[];
+  frame: Frame | null;
+  ingredients: IngredientList;
+}

@@ -1,0 +1,22 @@
+/**
+ * Folds width, case and traditional forms. The result has the same length as `text`, so an index into one is valid
+ * in the other.
+ */
+export function normalizeText(
+  text: string,
+  { simplifiedByVariant }: { simplifiedByVariant: ReadonlyMap<string, string> },
+): string {
+  let normalizedText = '';
+  for (const character of text) {
+    const isUnifiedIdeograph = character >= '\u4e00' && character <= '\u9fff';
+    const foldedCharacter = isUnifiedIdeograph ? character : foldCharacter(character);
+    normalizedText += simplifiedByVariant.get(foldedCharacter) ?? foldedCharacter;
+  }
+  return normalizedText;
+}
+
+function foldCharacter(character: string): string {
+  // Hermes calls into the platform for `normalize`, which ASCII does not need.
+  const foldedCharacter = (character < '\u0080' ? character : character.normalize('NFKC')).toLowerCase();
+  return foldedCharacter.length === character.length ? foldedCharacter : character;
+}
