@@ -1,6 +1,7 @@
 import type { Dictionary } from '../../../src/domain/menu/dictionary';
 import { createPinyinGenerator } from './createPinyinGenerator';
 import { generateCharacterVariants } from './generateCharacterVariants';
+import { listProperNouns } from './listProperNouns';
 import { readDictionaryTables } from './readDictionaryTables';
 
 export function buildDictionary(contentDirectory: string): Dictionary {
@@ -11,5 +12,8 @@ export function buildDictionary(contentDirectory: string): Dictionary {
     dishes: tables.dishes.map(dish => ({ ...dish, pinyin: generatePinyin(dish.zh) })),
     terms: tables.terms,
     characterVariants: generateCharacterVariants(tables),
+    lookAlikes: tables.lookAlikes,
+    priceWords: tables.priceWords,
+    properNouns: listProperNouns(tables),
   };
 }

@@ -1,7 +1,14 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { characterVariantSchema, dishSchema, ingredientSchema, termSchema } from '../../../src/domain/menu/dictionary';
+import {
+  characterVariantSchema,
+  dishSchema,
+  ingredientSchema,
+  lookAlikeSchema,
+  priceWordSchema,
+  termSchema,
+} from '../../../src/domain/menu/dictionary';
 import { listCellSchema, readTable } from '../readTable';
 
 export type DictionaryTables = ReturnType<typeof readDictionaryTables>;
@@ -21,6 +28,8 @@ export function readDictionaryTables(contentDirectory: string) {
     dishes: readDirectory('dishes', dishRowSchema),
     terms: readDirectory('terms', termRowSchema),
     characterVariants: readFile('character-variants.tsv', characterVariantRowSchema),
+    lookAlikes: readFile('look-alikes.tsv', lookAlikeRowSchema),
+    priceWords: readFile('price-words.tsv', priceWordRowSchema),
     pinyinOverrides: readFile('pinyin.tsv', pinyinRowSchema),
   };
 }
@@ -55,6 +64,16 @@ const termRowSchema = z.preprocess(parseEntryCells, termSchema);
 const characterVariantRowSchema = characterVariantSchema.refine(
   ({ variant, simplified }) => [...variant].length === 1 && variant.length === simplified.length,
   'variant and simplified must be one character each, of the same UTF-16 length',
+);
+
+const lookAlikeRowSchema = z.preprocess(
+  (cells: Cells) => ({ ...cells, intended: parseList(cells.intended) }),
+  lookAlikeSchema,
+);
+
+const priceWordRowSchema = z.preprocess(
+  (cells: Cells) => ({ ...cells, grams: cells.grams ? Number(cells.grams) : null }),
+  priceWordSchema,
 );
 
 const pinyinRowSchema = z

@@ -1,4 +1,4 @@
-import type { FoodTag } from '../menu/dictionary';
+import { FLESH_TAGS, type FoodTag } from '../menu/dictionary';
 import type { IngredientList } from '../menu/menuItem';
 import { findWarning, type Warning } from './findWarning';
 import type { DietId } from './foodRestrictions';
@@ -7,8 +7,7 @@ export interface DietWarning extends Warning {
   dietId: DietId;
 }
 
-const FLESH_TAGS: FoodTag[] = ['pork', 'beef', 'meat', 'fish', 'shellfish'];
-const AVOIDED_TAGS: Record<DietId, FoodTag[]> = {
+const AVOIDED_TAGS: Record<DietId, readonly FoodTag[]> = {
   vegetarian: FLESH_TAGS,
   vegan: [...FLESH_TAGS, 'egg', 'dairy', 'animal_product'],
   no_beef: ['beef'],

@@ -1,8 +1,13 @@
 import type { MenuIndex } from './buildMenuIndex';
-import { createDishItem } from './createDishItem';
-import { getIngredients } from './getIngredients';
+import { isMenuItem } from './isMenuItem';
+import { attachLinesBelow } from './layout/attachLinesBelow';
+import { attachRowPrices } from './layout/attachRowPrices';
+import { hasPrice, type Entry } from './layout/entry';
+import { joinCharacterBoxes } from './layout/joinCharacterBoxes';
+import { splitLine, type Cell } from './layout/splitLine';
+import { createTextBox, uniteFrames, type TextBox } from './layout/textBox';
 import type { MenuItem } from './menuItem';
-import { normalizeText } from './normalizeText';
+import { analyzeName } from './name/analyzeName';
 import type { RecognizedLine } from './recognizedPage';
 
 export interface MenuPageAnalysis {
@@ -12,58 +17,52 @@ export interface MenuPageAnalysis {
 }
 
 export function analyzeMenuPage(lines: readonly RecognizedLine[], menuIndex: MenuIndex): MenuPageAnalysis {
+  const recognizedBoxes = lines.map((line, index) => createTextBox(line, lines.length - index, menuIndex));
+  const boxes = joinCharacterBoxes(
+    recognizedBoxes.filter(({ text }) => text !== ''),
+    menuIndex,
+  );
+  const entries = boxes.flatMap(box => splitLine(box, menuIndex)).map(cell => createEntry(cell, menuIndex));
+  attachRowPrices(entries);
+  attachLinesBelow(entries);
+
   const items: MenuItem[] = [];
-  const otherLines: RecognizedLine[] = [];
-  for (const line of lines) {
-    const matches = [...line.text.matchAll(/(\p{L}[\p{L} ]*)[^\p{L}\d]*(\d+(?:\.\d+)?)?元?/gu)];
-    if (matches.length === 0) {
-      otherLines.push(line);
-    }
-    for (const [, name = '', amount] of matches) {
-      items.push({
-        ...analyzeName(name.trim(), menuIndex),
-        prices: amount === undefined ? [] : [{ kind: 'fixed', amount, portion: null, unit: null }],
-        frame: line.frame ?? null,
-      });
+  const itemLines = new Set<TextBox>();
+  for (const entry of entries) {
+    if (entry.name && !entry.owner && isMenuItem(entry.name, hasPrice(entry))) {
+      const parts = listParts(entry);
+      items.push(createItem(entry.name.item, entry.cell, parts));
+      [entry, ...parts].forEach(({ cell }) => itemLines.add(cell.line));
     }
   }
+  const otherLines = boxes
+    .filter(box => !itemLines.has(box))
+    .map(({ sourceText, frame, isMeasured }) => (isMeasured ? { text: sourceText, frame } : { text: sourceText }));
   return { items, otherLines };
 }
 
-function analyzeName(sourceText: string, menuIndex: MenuIndex): MenuItem {
-  const name = normalizeText(sourceText, menuIndex).replace(/\s/g, '');
-  const dish = menuIndex.dishesByName.get(name);
-  if (dish) {
-    return { ...createDishItem(dish, menuIndex), sourceText };
-  }
-  const findEntry = (zh: string) => menuIndex.termsByName.get(zh) ?? menuIndex.dishesByName.get(zh);
-  const segments = [];
-  for (let start = 0; start < name.length;) {
-    let zh = name.slice(start, start + (menuIndex.maxNameLengthByPrefix.get(name.slice(start, start + 2)) ?? 1));
-    while (zh.length > 1 && !findEntry(zh)) {
-      zh = zh.slice(0, -1);
+function createEntry(cell: Cell, menuIndex: MenuIndex): Entry {
+  const name = cell.text === '' ? null : analyzeName(cell.sourceText, cell.text, menuIndex);
+  // Stray characters beside a price, such as a misread ¥, are not its name.
+  const isPriceOnly = name && cell.prices.length > 0 && !isMenuItem(name, true);
+  return { cell, name: isPriceOnly ? null : name, owner: null, parts: [] };
+}
+
+function listParts({ parts }: Entry): Entry[] {
+  return parts.flatMap(part => [part, ...listParts(part)]);
+}
+
+function createItem(nameItem: MenuItem, cell: Cell, parts: Entry[]): MenuItem {
+  const item = { ...nameItem, prices: cell.prices, frame: cell.isMeasured ? cell.frame : null };
+  for (const part of parts) {
+    item.prices = [...item.prices, ...part.cell.prices];
+    item.frame &&= uniteFrames(item.frame, part.cell.frame);
+    if (part.name) {
+      const { ingredients } = part.name.item;
+      const usual = new Set([...item.ingredients.usual, ...ingredients.usual]);
+      const optional = new Set([...item.ingredients.optional, ...ingredients.optional]);
+      item.ingredients = { usual: [...usual], optional: [...optional].filter(ingredient => !usual.has(ingredient)) };
     }
-    segments.push({ zh, entry: findEntry(zh) });
-    start += zh.length;
   }
-  const entries = segments.flatMap(({ entry }) => entry ?? []);
-  return {
-    sourceText,
-    normalizedName: name,
-    en: entries.map(entry => entry.en).join(' '),
-    matchType: entries.length > 0 ? 'partial' : 'none',
-    dish: null,
-    words: segments.map(({ zh, entry }) => ({
-      zh,
-      en: entry?.en ?? null,
-      ingredients: getIngredients(entry?.ingredientIds ?? [], menuIndex),
-    })),
-    unknownText: segments.map(({ zh, entry }) => (entry ? '' : zh)).join(''),
-    prices: [],
-    frame: null,
-    ingredients: {
-      usual: getIngredients(new Set(entries.flatMap(entry => entry.ingredientIds)), menuIndex),
-      optional: getIngredients(new Set(entries.flatMap(entry => entry.optionalIngredientIds)), menuIndex),
-    },
-  };
+  return item;
 }

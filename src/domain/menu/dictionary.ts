@@ -3,6 +3,7 @@ import { ALLERGEN_IDS } from '../allergens/allergen';
 
 /** The allergens, and what diets need besides: `meat` is any flesh that has no tag of its own. */
 export const FOOD_TAGS = [...ALLERGEN_IDS, 'beef', 'meat', 'animal_product'] as const;
+export const FLESH_TAGS: readonly FoodTag[] = ['pork', 'beef', 'meat', 'fish', 'shellfish'];
 
 // prettier-ignore
 export const CUISINES = [
@@ -20,8 +21,8 @@ export const COURSES = [
 
 // prettier-ignore
 const TERM_KINDS = [
-  'protein', 'food', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute', 'brand',
-  'portion', 'marketing', 'connector', 'heading', 'word',
+  'protein', 'food', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute',
+  'omission', 'brand', 'portion', 'marketing', 'connector', 'heading', 'word', 'english',
 ] as const;
 
 const textSchema = z.string().min(1);
@@ -55,17 +56,33 @@ export const termSchema = entrySchema.extend({ kind: z.enum(TERM_KINDS) });
 
 export const characterVariantSchema = z.object({ variant: textSchema, simplified: textSchema });
 
+/** `intended` lists the characters that text recognition or a typist mistakes for `misread`. */
+export const lookAlikeSchema = z.object({ misread: z.string().length(1), intended: z.array(z.string().length(1)) });
+
+export const priceWordSchema = z.object({
+  zh: textSchema,
+  en: z.string(),
+  role: z.enum(['currency', 'currency_sign', 'misread_sign', 'size', 'unit', 'measure', 'counter', 'market']),
+  /** Set for a unit of weight. */
+  grams: z.number().positive().nullable(),
+});
+
 export const dictionarySchema = z.object({
   ingredients: z.array(ingredientSchema),
   dishes: z.array(dishSchema),
   terms: z.array(termSchema),
   characterVariants: z.array(characterVariantSchema),
+  lookAlikes: z.array(lookAlikeSchema),
+  priceWords: z.array(priceWordSchema),
+  /** The first words of dish names that keep their capital inside a sentence. */
+  properNouns: z.array(z.object({ en: textSchema })),
 });
 
 export type Dictionary = z.infer<typeof dictionarySchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
 export type Dish = z.infer<typeof dishSchema>;
 export type Term = z.infer<typeof termSchema>;
+export type PriceWord = z.infer<typeof priceWordSchema>;
 export type TermKind = Term['kind'];
 export type Cuisine = Dish['cuisine'];
 export type Course = Dish['course'];

@@ -1,6 +1,6 @@
 import type { MenuIndex } from './buildMenuIndex';
 import type { Ingredient } from './dictionary';
 
-export function getIngredients(ingredientIds: Iterable<string>, { ingredientsById }: MenuIndex): Ingredient[] {
-  return Array.from(ingredientIds, id => ingredientsById.get(id)).filter(ingredient => ingredient !== undefined);
+export function getIngredients(ingredientIds: readonly string[], { ingredientsById }: MenuIndex): Ingredient[] {
+  return ingredientIds.map(id => ingredientsById.get(id)).filter(ingredient => ingredient !== undefined);
 }

@@ -22,13 +22,25 @@ export interface MenuWord {
   ingredients: Ingredient[];
 }
 
+export interface PricePortion {
+  zh: string;
+  en: string;
+}
+
+export interface PriceUnit {
+  zh: string;
+  /** Follows the amount: "each", "per 500 g". */
+  en: string;
+  isWeight: boolean;
+}
+
 export type MenuPrice =
   | {
       kind: 'fixed';
       /** Yuan, as a decimal string. */
       amount: string;
-      portion: { zh: string; en: string } | null;
-      unit: { zh: string; en: string; isWeight: boolean } | null;
+      portion: PricePortion | null;
+      unit: PriceUnit | null;
     }
   | { kind: 'market' };
 
@@ -37,6 +49,7 @@ export interface MenuItem {
   sourceText: string;
   /** Equal for the same name in any script, width or spacing. */
   normalizedName: string;
+  /** Empty when no word is in the dictionary. */
   en: string;
   matchType: MatchType;
   /** Set for exact and approximate matches only. */

@@ -1,3 +1,5 @@
+const FIRST_CJK_CHARACTER = '\u2e80';
+
 /**
  * Folds width, case and traditional forms. The result has the same length as `text`, so an index into one is valid
  * in the other.
@@ -16,7 +18,7 @@ export function normalizeText(
 }
 
 function foldCharacter(character: string): string {
-  // Hermes calls into the platform for `normalize`, which ASCII does not need.
-  const foldedCharacter = (character < '\u0080' ? character : character.normalize('NFKC')).toLowerCase();
+  // Lower code points are left as they are, so that the numbering ② does not become the price 2.
+  const foldedCharacter = (character < FIRST_CJK_CHARACTER ? character : character.normalize('NFKC')).toLowerCase();
   return foldedCharacter.length === character.length ? foldedCharacter : character;
 }

@@ -1,0 +1,27 @@
+import { countIdeographs } from './countIdeographs';
+import type { Ingredient } from './dictionary';
+import type { NameAnalysis } from './name/analyzeName';
+import { isFood } from './name/segment';
+
+const LATIN_WORD = /[a-z]{4}/;
+
+/** False for headings, contact details and noise. Text with any allergen or diet warning is always an item. */
+export function isMenuItem({ item, segments }: NameAnalysis, hasPrice: boolean): boolean {
+  if (item.dish || item.ingredients.usual.some(causesWarning) || item.ingredients.optional.some(causesWarning)) {
+    return true;
+  }
+  const ideographCount = countIdeographs(item.normalizedName);
+  if (hasPrice) {
+    return ideographCount >= 2 || LATIN_WORD.test(item.normalizedName) || segments.some(isFood);
+  }
+  const isHeading =
+    segments.some(({ kind }) => kind === 'heading') ||
+    segments.every(({ kind }) => kind === 'marketing' || kind === 'portion' || kind === 'quantity');
+  // Recognisers read ornaments as a character or two of general meaning, such as 人人.
+  const mayBeFood = segments.some(segment => isFood(segment) || segment.kind === 'unknown');
+  return !isHeading && ideographCount >= (mayBeFood ? 2 : 3);
+}
+
+function causesWarning({ contains, mayContain }: Ingredient): boolean {
+  return contains.length > 0 || mayContain.length > 0;
+}

@@ -1,0 +1,65 @@
+import type { MenuIndex } from '../buildMenuIndex';
+import { FLESH_TAGS, FOOD_TAGS, type FoodTag } from '../dictionary';
+import { getIngredients } from '../getIngredients';
+import type { IngredientList } from '../menuItem';
+import { findAlternativeWords } from './findAlternativeWords';
+import type { Reading } from './readPhrase';
+import { isFood, type Segment } from './segment';
+
+/** Ingredients only accumulate: a word that replaces one makes it optional, and nothing removes one. */
+export function collectIngredients(readings: readonly Reading[], menuIndex: MenuIndex): IngredientList {
+  const usualIds: string[] = [];
+  const optionalIds: string[] = [];
+  for (const reading of readings) {
+    const isNotice = reading.segments.some(({ kind }) => kind === 'heading') && !reading.segments.some(isFood);
+    reading.segments.forEach((segment, index) => {
+      const entry = segment.term ?? segment.dish;
+      // In an address, a place suggests no cooking style.
+      if (!entry || (segment.kind === 'place' && isNotice)) {
+        return;
+      }
+      const replacedTags = getReplacedTags(reading.segments[index - 1], segment, menuIndex);
+      for (const id of entry.ingredientIds) {
+        (replacedTags && hasAnyTag(id, replacedTags, menuIndex) ? optionalIds : usualIds).push(id);
+      }
+      optionalIds.push(...entry.optionalIngredientIds);
+    });
+    for (const word of findAlternativeWords(reading, menuIndex)) {
+      optionalIds.push(...word.ingredientIds, ...('kind' in word ? [] : word.optionalIngredientIds));
+    }
+  }
+  const usualIdSet = new Set(usualIds);
+  return {
+    usual: getIngredients([...usualIdSet], menuIndex),
+    optional: getIngredients(
+      [...new Set(optionalIds)].filter(id => !usualIdSet.has(id)),
+      menuIndex,
+    ),
+  };
+}
+
+/** The tags of the ingredients of `segment` that the word before it replaces. */
+function getReplacedTags(
+  previous: Segment | undefined,
+  segment: Segment,
+  menuIndex: MenuIndex,
+): readonly FoodTag[] | null {
+  switch (previous?.kind) {
+    case 'substitute':
+      return FLESH_TAGS;
+    case 'omission':
+      return segment.kind === 'protein' || segment.kind === 'food' ? FOOD_TAGS : null;
+    case 'protein': {
+      // Another meat takes the place of the pork that a form has by default: 牛肉|馄饨.
+      const isOtherMeat =
+        segment.kind === 'form' && previous.term?.ingredientIds.some(id => hasAnyTag(id, ['beef', 'meat'], menuIndex));
+      return isOtherMeat ? ['pork'] : null;
+    }
+    default:
+      return null;
+  }
+}
+
+function hasAnyTag(ingredientId: string, tags: readonly FoodTag[], { ingredientsById }: MenuIndex): boolean {
+  return ingredientsById.get(ingredientId)?.contains.some(tag => tags.includes(tag)) ?? false;
+}
