@@ -1,5 +1,6 @@
 import type { MenuIndex } from './buildMenuIndex';
 import { isMenuItem } from './isMenuItem';
+import { attachLeadingPrices } from './layout/attachLeadingPrices';
 import { attachLinesBelow } from './layout/attachLinesBelow';
 import { attachRowPrices } from './layout/attachRowPrices';
 import { hasPrice, type Entry } from './layout/entry';
@@ -22,8 +23,10 @@ export function analyzeMenuPage(lines: readonly RecognizedLine[], menuIndex: Men
     recognizedBoxes.filter(({ text }) => text !== ''),
     menuIndex,
   );
-  const entries = boxes.flatMap(box => splitLine(box, menuIndex)).map(cell => createEntry(cell, menuIndex));
+  const entriesByLine = boxes.map(box => splitLine(box, menuIndex).map(cell => createEntry(cell, menuIndex)));
+  const entries = entriesByLine.flat();
   attachRowPrices(entries);
+  entriesByLine.forEach(attachLeadingPrices);
   attachLinesBelow(entries);
 
   const items: MenuItem[] = [];

@@ -1,5 +1,4 @@
 import type { Dictionary, Dish, Ingredient, PriceWord, Term } from './dictionary';
-import { normalizeText } from './normalizeText';
 
 /** Look-up tables over the dictionary. Every name in them is normalised, and aliases count as names. */
 export interface MenuIndex {
@@ -20,56 +19,68 @@ export interface MenuIndex {
   properNouns: ReadonlySet<string>;
 }
 
+const NUMBER_RUN = /\d+(?:[-~=/.,:]\d+)*/;
+// In a shorter name, one character is too much of the evidence.
+const MIN_APPROXIMATE_NAME_LENGTH = 4;
+
 export function buildMenuIndex(dictionary: Dictionary): MenuIndex {
-  const simplifiedByVariant = new Map(dictionary.characterVariants.map(row => [row.variant, row.simplified]));
+  const normalizedNames = new Map(dictionary.normalizedNames.map(row => [row.zh, row.normalizedName]));
   const maxNameLengthByPrefix = new Map<string, number>();
 
   function indexByName<Entry extends Dish | Term>(entries: Entry[]): Map<string, Entry> {
     const entriesByName = new Map<string, Entry>();
-    for (const entry of entries) {
-      for (const spelling of [entry.zh, ...entry.aliases]) {
-        const name = normalizeText(spelling, { simplifiedByVariant });
+    entries.forEach(entry => {
+      [entry.zh].concat(entry.aliases).forEach(zh => {
+        const name = normalizedNames.get(zh) ?? zh;
         const prefix = name.slice(0, 2);
         entriesByName.set(name, entry);
         if (name.length > (maxNameLengthByPrefix.get(prefix) ?? 1)) {
           maxNameLengthByPrefix.set(prefix, name.length);
         }
-      }
-    }
+      });
+    });
     return entriesByName;
   }
 
   const dishesByName = indexByName(dictionary.dishes);
-  const priceWords = [...dictionary.priceWords].sort((first, second) => second.zh.length - first.zh.length);
-  const marketWords = priceWords.filter(({ role }) => role === 'market').map(({ zh }) => zh);
+  const dishNamesByAffix = new Map<string, string[]>();
+  dishesByName.forEach((_dish, name) => {
+    if (name.length >= MIN_APPROXIMATE_NAME_LENGTH) {
+      addToGroup(dishNamesByAffix, name.slice(0, 2), name);
+      addToGroup(dishNamesByAffix, name.slice(-2), name);
+    }
+  });
+  const priceWordsByCharacter = new Map<string, PriceWord[]>();
+  for (const word of [...dictionary.priceWords].sort((first, second) => second.zh.length - first.zh.length)) {
+    addToGroup(priceWordsByCharacter, word.zh.charAt(0), word);
+    addToGroup(priceWordsByCharacter, word.zh.slice(-1), word);
+  }
+  const marketWords = dictionary.priceWords.filter(({ role }) => role === 'market').map(({ zh }) => zh);
+
   return {
     dishesById: new Map(dictionary.dishes.map(dish => [dish.id, dish])),
     ingredientsById: new Map(dictionary.ingredients.map(ingredient => [ingredient.id, ingredient])),
-    simplifiedByVariant,
+    simplifiedByVariant: new Map(dictionary.characterVariants.map(row => [row.variant, row.simplified])),
     dishesByName,
     termsByName: indexByName(dictionary.terms),
     maxNameLengthByPrefix,
-    dishNamesByAffix: groupByKeys(dishesByName.keys(), name =>
-      name.length >= 4 ? [name.slice(0, 2), name.slice(-2)] : [],
-    ),
+    dishNamesByAffix,
     lookAlikesByCharacter: new Map(dictionary.lookAlikes.map(row => [row.misread, row.intended])),
-    priceWordsByCharacter: groupByKeys(priceWords, ({ zh }) => [zh.charAt(0), zh.slice(-1)]),
-    amountPattern: new RegExp([/\d+(?:[-~=/.,:]\d+)*/.source, ...marketWords].join('|'), 'g'),
+    priceWordsByCharacter,
+    amountPattern: new RegExp([NUMBER_RUN.source, ...marketWords.map(escapePattern)].join('|'), 'g'),
     properNouns: new Set(dictionary.properNouns.map(({ en }) => en)),
   };
 }
 
-function groupByKeys<Value>(values: Iterable<Value>, getKeys: (value: Value) => string[]): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    for (const key of getKeys(value)) {
-      const group = groups.get(key);
-      if (group) {
-        group.push(value);
-      } else {
-        groups.set(key, [value]);
-      }
-    }
+function addToGroup<Value>(groups: Map<string, Value[]>, key: string, value: Value): void {
+  const group = groups.get(key);
+  if (group) {
+    group.push(value);
+  } else {
+    groups.set(key, [value]);
   }
-  return groups;
+}
+
+function escapePattern(text: string): string {
+  return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
 }

@@ -72,6 +72,8 @@ export const dictionarySchema = z.object({
   dishes: z.array(dishSchema),
   terms: z.array(termSchema),
   characterVariants: z.array(characterVariantSchema),
+  /** The few names that `normalizeText` changes, which spares the phone normalising every name. */
+  normalizedNames: z.array(z.object({ zh: textSchema, normalizedName: textSchema })),
   lookAlikes: z.array(lookAlikeSchema),
   priceWords: z.array(priceWordSchema),
   /** The first words of dish names that keep their capital inside a sentence. */

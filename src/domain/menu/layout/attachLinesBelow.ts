@@ -5,7 +5,7 @@ import { attachEntry, hasPrice, type Entry } from './entry';
 import { getFontSize } from './textBox';
 
 // Distances are in font sizes of the name.
-const MAX_PRICE_DISTANCE = 6;
+const MAX_CARD_HEIGHT = 6;
 const MAX_DESCRIPTION_GAP = 1;
 const MAX_DESCRIPTION_SIZE = 0.88;
 // Bounds the search, so that time stays linear in the number of entries.
@@ -27,10 +27,10 @@ export function attachLinesBelow(entries: Entry[]): void {
       .slice(Math.max(index - NEIGHBOR_COUNT, 0), index)
       .filter(other => isAbove(other.cell.frame, entry.cell.frame))
       .reverse();
-    if (isDescription) {
-      attachDescription(entry, entriesAbove[0]);
-    } else {
+    if (!isDescription) {
       attachPrice(entry, entriesAbove);
+    } else if (entriesAbove[0]) {
+      attachDescription(entry, entriesAbove[0]);
     }
   });
 }
@@ -59,17 +59,14 @@ function canOwnLines(entry: Entry): boolean {
   return entry.name !== null && entry.owner === null && isMenuItem(entry.name, hasPrice(entry));
 }
 
-function attachDescription(description: Entry, entryAbove: Entry | undefined): void {
-  const owner = entryAbove?.owner ?? entryAbove;
-  if (
-    entryAbove &&
-    owner &&
-    canOwnLines(owner) &&
-    !isProse(owner) &&
-    !(hasPrice(description) && (hasPrice(owner) || countIdeographs(description.cell.text) > 0)) &&
-    isSmaller(description, owner) &&
-    getGap(entryAbove, description) <= MAX_DESCRIPTION_GAP
-  ) {
+function attachDescription(description: Entry, entryAbove: Entry): void {
+  const owner = entryAbove.owner ?? entryAbove;
+  const isName = canOwnLines(owner) && !isProse(owner) && !owner.name?.segments.some(({ kind }) => kind === 'heading');
+  const isClose =
+    getGap(entryAbove, description) <= MAX_DESCRIPTION_GAP && getGap(owner, description) <= MAX_CARD_HEIGHT;
+  // A bilingual menu may print the price beside the English. Any other line with a price is an item.
+  const isSeparateItem = hasPrice(description) && (hasPrice(owner) || countIdeographs(description.cell.text) > 0);
+  if (isName && isClose && !isSeparateItem && isSmaller(description, owner)) {
     attachEntry(description, owner);
   }
 }
@@ -79,7 +76,7 @@ function attachPrice(price: Entry, entriesAbove: Entry[]): void {
   const cardEnd = entriesAbove.findIndex(entry => hasPrice(entry));
   const card = entriesAbove
     .slice(0, cardEnd < 0 ? undefined : cardEnd)
-    .filter(entry => canOwnLines(entry) && getGap(entry, price) <= MAX_PRICE_DISTANCE);
+    .filter(entry => canOwnLines(entry) && getGap(entry, price) <= MAX_CARD_HEIGHT);
   let owner = card[0];
   for (const entry of card.slice(1)) {
     // A dictionary dish is never taken for the description of the heading above it.

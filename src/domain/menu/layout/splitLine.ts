@@ -2,64 +2,71 @@ import type { MenuIndex } from '../buildMenuIndex';
 import type { MenuPrice } from '../menuItem';
 import type { Frame } from '../recognizedPage';
 import { findNameStarts } from './findNameStarts';
-import { findPrices } from './findPrices';
+import { findPrices, type PriceSpan } from './findPrices';
 import type { TextBox } from './textBox';
 
-/** A name with the prices that follow it on its line. The texts are empty for prices that follow no name. */
+/** A name with its prices from the same line. The texts are empty for prices that belong to no name on the line. */
 export interface Cell extends TextBox {
   prices: MenuPrice[];
   /** The line that the cell is part of. */
   line: TextBox;
 }
 
-// From the first letter, digit or opening bracket to the last letter, digit or closing bracket.
-// Recognisers read a leader line as a run of 一.
-const NAME =
-  /(?!一一)(?=[\da-z([【\u00df-\u1fff\u3041-\ud7a3\ud840-\ud8bf])(?:[^]*(?:[\da-z)\]】%°\u00df-\u1fff\u3041-\u4dff\u4e01-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]|[\u4e01-\u9fff]一))?/;
-const WORD_CHARACTER = /[a-z\u00df-\u1fff\u3041-\ud7a3\ud840-\ud8bf]/;
+interface CellSpan extends PriceSpan {
+  nameEnd: number;
+}
+
+// Latin, other alphabets, kana, ideographs and Hangul.
+const LETTER = /[a-z\u00df-\u1fff\u3041-\u30fa\u3400-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/;
+// Numbering, bullets and leader dots. Recognisers read a leader line as a run of 一.
+const LEADING_DECORATION =
+  /^(?:\d{1,3}[\s.,、)](?!\d)|一{2,}|[^\da-z([【\u00df-\u1fff\u3041-\u30fa\u3400-\ud7a3\ud840-\ud8bf])*/;
+const NAME = new RegExp(`^[^]*(?:[\\d)\\]】%°]|(?!一)(?:${LETTER.source})(?:一(?!一))?)`);
 
 export function splitLine(line: TextBox, menuIndex: MenuIndex): Cell[] {
   const { text, sourceText, isMeasured } = line;
-  const ranges: { start: number; nameEnd: number; end: number; prices: MenuPrice[] }[] = [];
-
-  function addNames(start: number, end: number): void {
-    const match = start < end ? NAME.exec(text.slice(start, end)) : null;
-    if (match && WORD_CHARACTER.test(match[0])) {
-      const offset = start + match.index;
-      let nameStart = offset;
-      for (const index of [...findNameStarts(match[0], menuIndex), match[0].length]) {
-        ranges.push({ start: nameStart, nameEnd: offset + index, end: offset + index, prices: [] });
-        nameStart = offset + index;
-      }
-    }
-  }
-
+  const spans: CellSpan[] = [];
   let position = 0;
   for (const { start, end, prices } of findPrices(text, menuIndex)) {
-    addNames(position, start);
+    spans.push(...findNames(text, position, start, menuIndex));
     position = end;
-    const range = ranges.at(-1);
-    if (range) {
-      range.prices.push(...prices);
-      range.end = end;
+    const span = spans.at(-1);
+    if (span) {
+      span.prices.push(...prices);
+      span.end = end;
     } else if (prices.length > 0) {
-      ranges.push({ start, nameEnd: start, end, prices });
+      spans.push({ start, nameEnd: start, end, prices });
     }
   }
-  addNames(position, text.length);
+  spans.push(...findNames(text, position, text.length, menuIndex));
 
-  return ranges.map(({ start, nameEnd, end, prices }) => {
-    const name = ranges.length > 1 ? (NAME.exec(text.slice(start, nameEnd))?.[0] ?? '') : text.slice(start, nameEnd);
-    const nameStart = text.indexOf(name, start);
-    return {
-      sourceText: sourceText.slice(nameStart, nameStart + name.length),
-      text: name,
-      frame: ranges.length > 1 ? sliceFrame(line.frame, start / text.length, end / text.length) : line.frame,
-      isMeasured,
-      prices,
-      line,
-    };
-  });
+  return spans.map(({ start, nameEnd, end, prices }) => ({
+    sourceText: sourceText.slice(start, nameEnd),
+    text: text.slice(start, nameEnd),
+    frame: spans.length > 1 ? sliceFrame(line.frame, start / text.length, end / text.length) : line.frame,
+    isMeasured,
+    prices,
+    line,
+  }));
+}
+
+function findNames(text: string, start: number, end: number, menuIndex: MenuIndex): CellSpan[] {
+  const span = trimName(text, start, end);
+  if (!span) {
+    return [];
+  }
+  const laterStarts = findNameStarts(text.slice(span.start, span.end), menuIndex).map(index => span.start + index);
+  return laterStarts.length === 0
+    ? [span]
+    : [span.start, ...laterStarts].flatMap(
+        (nameStart, index) => trimName(text, nameStart, laterStarts[index] ?? span.end) ?? [],
+      );
+}
+
+function trimName(text: string, minStart: number, maxEnd: number): CellSpan | null {
+  const start = minStart + (LEADING_DECORATION.exec(text.slice(minStart, maxEnd))?.[0].length ?? 0);
+  const name = NAME.exec(text.slice(start, maxEnd))?.[0] ?? '';
+  return LETTER.test(name) ? { start, nameEnd: start + name.length, end: start + name.length, prices: [] } : null;
 }
 
 /** `start` and `end` are fractions of the frame's length in the direction of the text. */
