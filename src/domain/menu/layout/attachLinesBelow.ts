@@ -2,14 +2,12 @@ import { countIdeographs } from '../countIdeographs';
 import { isMenuItem } from '../isMenuItem';
 import type { Frame } from '../recognizedPage';
 import { attachEntry, hasPrice, type Entry } from './entry';
-import { getFontSize } from './textBox';
+import { getFontSize, NEIGHBOR_COUNT } from './textBox';
 
 // Distances are in font sizes of the name.
 const MAX_CARD_HEIGHT = 6;
 const MAX_DESCRIPTION_GAP = 1;
 const MAX_DESCRIPTION_SIZE = 0.88;
-// Bounds the search, so that time stays linear in the number of entries.
-const NEIGHBOR_COUNT = 32;
 const PROSE = /^\(|^[^(]*[,、:;。!]|[\u3400-\u9fff]{13}/;
 
 /**

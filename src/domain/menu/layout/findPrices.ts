@@ -53,7 +53,7 @@ function readSpan(text: string, start: number, end: number, minStart: number, me
   const isPrice =
     prefix.hasCurrency ||
     suffix.isMarked ||
-    (amounts.every(amount => Number(amount) <= MAX_UNMARKED_AMOUNT) &&
+    (amounts.every(amount => Number(amount) > 0 && Number(amount) <= MAX_UNMARKED_AMOUNT) &&
       !isQuantity(text, start, end, menuIndex) &&
       (portion !== null || !isNumbering(text.slice(Math.max(minStart, start - 80), start), text.slice(end, end + 4))));
   return isPrice && amounts.every(amount => AMOUNT.test(amount))

@@ -1,6 +1,6 @@
 import type { MenuIndex } from '../buildMenuIndex';
 import type { Frame } from '../recognizedPage';
-import { uniteFrames, type TextBox } from './textBox';
+import { NEIGHBOR_COUNT, uniteFrames, type TextBox } from './textBox';
 
 /** Maps a box to the one that continues its text. */
 type Links = Map<TextBox, TextBox>;
@@ -10,8 +10,6 @@ const ONE_IDEOGRAPH = /^[\u3400-\u9fff]$/;
 const MAX_CHARACTER_GAP = 2.2;
 const MAX_GAP_INSIDE_WORD = 4;
 const MAX_SIZE_RATIO = 1.6;
-// Bounds the search, so that time stays linear in the number of boxes.
-const NEIGHBOR_COUNT = 32;
 
 /** Joins names that the recogniser split into one box a character, in rows or in columns. */
 export function joinCharacterBoxes(boxes: TextBox[], menuIndex: MenuIndex): TextBox[] {

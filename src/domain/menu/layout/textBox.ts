@@ -2,6 +2,9 @@ import type { MenuIndex } from '../buildMenuIndex';
 import { normalizeText } from '../normalizeText';
 import type { Frame, RecognizedLine } from '../recognizedPage';
 
+/** How many boxes, in order of position, a search looks at on each side. Keeps a page's time near linear. */
+export const NEIGHBOR_COUNT = 24;
+
 export interface TextBox {
   sourceText: string;
   /** `sourceText`, normalised. */
