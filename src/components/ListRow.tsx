@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/spacing';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  /** A string is set as a caption. Pass `ChineseText` for Chinese. */
+  subtitle?: string | ReactElement;
+  leading?: ReactNode;
+  /** Replaces the chevron. Not a control: `action` holds one. */
+  trailing?: ReactNode;
+  /** A control beside the row's own touch target, so that screen readers reach both. */
+  action?: ReactElement;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, action, onPress }: ListRowProps) {
+  const chevron = onPress && !action && <Icon icon={ChevronRight} color="textSecondary" size={18} />;
+  const content = (
+    <>
+      {leading}
+      <Column flex={1}>
+        <Text variant="rowText">{title}</Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {trailing ?? chevron}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  action: { paddingRight: spacing.md },
+});

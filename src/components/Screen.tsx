@@ -1,0 +1,50 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { spacing } from '../theme/spacing';
+import { ScrollContent } from './ScrollContent';
+import { TopBar } from './TopBar';
+
+interface ScreenProps {
+  /** A `TopBar`. The default has a back button on a pushed screen, and is absent on a tab. */
+  topBar?: ReactNode;
+  /** The primary action, which stays above the keyboard. */
+  footer?: ReactNode;
+  /** Turn off when a child scrolls by itself. The children then supply their own margins. */
+  isScrollable?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** The frame of a screen: background, insets, top bar, scrolling and keyboard avoidance. */
+export function Screen({ topBar, footer, isScrollable = true, refreshControl, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const insetPadding = {
+    paddingTop: insets.top + (isTab ? spacing.md : 0),
+    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    // Android draws edge to edge and does not resize the window, so both platforms need the padding.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insetPadding.paddingBottom} style={styles.screen}>
+      <View style={[styles.body, insetPadding]}>
+        {topBar ?? (!isTab && <TopBar />)}
+        <View style={styles.body}>
+          {isScrollable ? <ScrollContent refreshControl={refreshControl}>{children}</ScrollContent> : children}
+        </View>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Column } from './Column';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+  accessory?: ReactNode;
+}
+
+export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
+  return (
+    <Row>
+      <Column flex={1} gap="xs">
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+      </Column>
+      {accessory}
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useWrite } from '../../hooks/useWrite';
+import { Button } from '../Button';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { TopBar } from '../TopBar';
+
+interface FormScreenProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  saveLabel?: string;
+  /** Receives the validated values. The screen closes when it resolves, and keeps the input when it rejects. */
+  onSave: (values: Output) => Promise<unknown>;
+  /** Adds a delete button with a confirm step. */
+  deletion?: { title: string; message: string; onDelete: () => Promise<void> };
+  children: ReactNode;
+}
+
+/** A screen that edits one record, and asks before unsaved changes are lost. */
+export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
+  const { form, saveLabel = 'Save', onSave, deletion, children } = props;
+  const navigation = useNavigation();
+  const { isDirty } = useFormState({ control: form.control });
+  const [isFinished, setIsFinished] = useState(false);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  // An effect, so that the render which lifts `usePreventRemove` comes first.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  const saveRecord = useWrite(
+    form.handleSubmit(async values => {
+      await onSave(values);
+      setIsFinished(true);
+    }),
+  );
+  const deleteRecord = useWrite(async () => {
+    await deletion?.onDelete();
+    setIsFinished(true);
+  });
+
+  const deleteButton = deletion && (
+    <IconButton icon={Trash} label="Delete" tone="danger" onPress={() => setIsConfirmingDelete(true)} />
+  );
+  return (
+    <Screen
+      topBar={<TopBar actions={deleteButton} />}
+      footer={<Button label={saveLabel} onPress={saveRecord} isDisabled={isFinished} />}
+    >
+      {children}
+      {deletion && isConfirmingDelete && (
+        <ConfirmSheet
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel="Yes, delete"
+          isDestructive
+          onConfirm={deleteRecord}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+      {blockedAction && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="What you changed here has not been saved."
+          confirmLabel="Discard changes"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function buildDialerUrl(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
+}

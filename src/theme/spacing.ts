@@ -1,0 +1,6 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const radii = { tile: 12, button: 16, card: 20, sheet: 28, pill: 999 };
+
+export const MIN_TOUCH_SIZE = 44;
+export const CONTROL_HEIGHT = 52;
