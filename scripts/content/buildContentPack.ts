@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CONTENT_FORMAT_VERSION, contentPackSchema, type ContentPack } from '../../src/domain/content/contentPack';
+import { buildChecklist } from './buildChecklist';
+import { buildCities } from './buildCities';
+import { buildCountries } from './buildCountries';
+import { buildVisaRules } from './buildVisaRules';
 import { buildDictionary } from './dictionary/buildDictionary';
 
 export function buildContentPack(contentDirectory: string): ContentPack {
@@ -11,6 +15,10 @@ export function buildContentPack(contentDirectory: string): ContentPack {
     version,
     tables: {
       ...buildDictionary(contentDirectory),
+      ...buildCountries(),
+      checklistItems: buildChecklist(contentDirectory),
+      cities: buildCities(contentDirectory),
+      visaRules: buildVisaRules(contentDirectory),
     },
   } satisfies ContentPack);
 }

@@ -14,6 +14,10 @@ export const listCellSchema = z.string().transform(cell =>
     .filter(value => value !== ''),
 );
 
+export const numberCellSchema = z.string().min(1).pipe(z.coerce.number());
+
+export const optionalCellSchema = z.string().transform(cell => (cell === '' ? null : cell));
+
 /** Reads a tab-separated file whose first row is the header. Missing trailing cells are empty. */
 export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Located<Row>[] {
   const [columnNames = [], ...lines] = parse(readFileSync(filePath), {

@@ -1,26 +1,36 @@
 import { z } from 'zod';
+import { checklistTemplateItemSchema } from '../checklist/checklist';
+import { citySchema } from '../cities/city';
 import { dictionarySchema } from '../menu/dictionary';
+import { countrySchema, currencySchema } from '../trip/country';
+import { visaRuleSchema } from '../trip/visaRule';
 
-/** Raised when `contentTablesSchema` changes in a way that an older app cannot read. */
+/** Raised when the tables change in a way that an older app cannot read. */
 export const CONTENT_FORMAT_VERSION = 1;
 
-const contentTablesSchema = z.object({
-  ...dictionarySchema.shape,
+/** The small tables, which start-up reads. The dictionary loads after the first screen. */
+export const guideSchema = z.object({
+  checklistItems: z.array(checklistTemplateItemSchema),
+  cities: z.array(citySchema),
+  countries: z.array(countrySchema),
+  currencies: z.array(currencySchema),
+  visaRules: z.array(visaRuleSchema),
 });
 
-export const contentManifestSchema = z.object({
-  formatVersion: z.int().positive(),
-  version: z.int().positive(),
+const contentVersionSchema = z.object({ formatVersion: z.int().positive(), version: z.int().positive() });
+
+export const contentManifestSchema = contentVersionSchema.extend({
   /** The UTF-8 size of the pack file. */
   byteCount: z.int().positive(),
 });
 
-export const contentPackSchema = z.object({
+export const contentPackSchema = contentVersionSchema.extend({
   formatVersion: z.literal(CONTENT_FORMAT_VERSION),
-  version: z.int().positive(),
-  tables: contentTablesSchema,
+  tables: z.object({ ...guideSchema.shape, ...dictionarySchema.shape }),
 });
 
-export type ContentTables = z.infer<typeof contentTablesSchema>;
+export type Guide = z.infer<typeof guideSchema>;
+export type ContentVersion = z.infer<typeof contentVersionSchema>;
 export type ContentManifest = z.infer<typeof contentManifestSchema>;
 export type ContentPack = z.infer<typeof contentPackSchema>;
+export type ContentTables = ContentPack['tables'];

@@ -1,0 +1,46 @@
+import { analyzeMenuPage } from '../menu/analyzeMenuPage';
+import type { MenuIndex } from '../menu/buildMenuIndex';
+import type { MenuItem } from '../menu/menuItem';
+import type { MenuScanPage } from './menuScan';
+
+export interface AnalyzedPage extends MenuScanPage {
+  items: MenuItem[];
+}
+
+export interface AnalyzedScan {
+  pages: AnalyzedPage[];
+  /** Each dish once, in reading order. */
+  items: MenuItem[];
+  otherTexts: string[];
+}
+
+export function analyzeMenuScan(pages: readonly MenuScanPage[], menuIndex: MenuIndex): AnalyzedScan {
+  const analyzedPages = pages.map(page => ({ ...page, ...analyzeMenuPage(page.lines, menuIndex) }));
+  const itemsByName = new Map<string, MenuItem>();
+  for (const item of analyzedPages.flatMap(page => page.items)) {
+    const earlierItem = itemsByName.get(item.normalizedName);
+    itemsByName.set(item.normalizedName, earlierItem ? mergeItems(earlierItem, item) : item);
+  }
+  return {
+    // An outline on the photo shows the merged item too, so it always agrees with the list.
+    pages: analyzedPages.map(({ otherLines, ...page }) => ({
+      ...page,
+      items: page.items.map(item => ({ ...item, ...itemsByName.get(item.normalizedName), frame: item.frame })),
+    })),
+    items: [...itemsByName.values()],
+    otherTexts: [...new Set(analyzedPages.flatMap(page => page.otherLines.map(line => line.text)))],
+  };
+}
+
+/** A screenshot can cut off a dish's price or description, so a repeat adds what it has. */
+function mergeItems(first: MenuItem, repeat: MenuItem): MenuItem {
+  const pricesByJson = new Map([...first.prices, ...repeat.prices].map(price => [JSON.stringify(price), price]));
+  return {
+    ...(first.matchType === 'exact' && repeat.matchType !== 'exact' ? repeat : first),
+    prices: [...pricesByJson.values()],
+    ingredients: {
+      usual: [...new Set([...first.ingredients.usual, ...repeat.ingredients.usual])],
+      optional: [...new Set([...first.ingredients.optional, ...repeat.ingredients.optional])],
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type { CalendarDate } from './calendar/calendarDate';
+
+/** Single values that the app keeps. Each is stored as JSON under its key, so a changed shape needs a migration. */
+export interface Preferences {
+  /** The arrival date for which the reminder was dismissed. A later trip shows it again. */
+  registrationReminderDismissedFor: CalendarDate | null;
+  residencePermitReminderDismissedFor: CalendarDate | null;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  registrationReminderDismissedFor: null,
+  residencePermitReminderDismissedFor: null,
+};
