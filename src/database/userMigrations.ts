@@ -1,0 +1,33 @@
+/**
+ * Migration N takes `user.db` from `user_version` N − 1 to N.
+ * Append only: phones hold databases that the released migrations made.
+ */
+export const USER_MIGRATIONS: readonly (readonly string[])[] = [
+  // 1
+  [
+    `create table trip (
+      id integer primary key check (id = 1),
+      type text not null,
+      arrivalDate text,
+      departureDate text,
+      cityId text not null,
+      nationality text,
+      homeCurrency text not null,
+      allergenIds text not null,
+      dietId text,
+      createdAt integer not null
+    )`,
+    `create table preference (key text primary key, value text not null)`,
+    `create table checklistState (itemId text primary key, doneAt integer, notes text not null)`,
+    `create table menuScan (id text primary key, createdAt integer not null)`,
+    `create table menuScanPage (
+      scanId text not null references menuScan (id) on delete cascade,
+      pageIndex integer not null,
+      photoFileName text,
+      width integer not null,
+      height integer not null,
+      lines text not null,
+      primary key (scanId, pageIndex)
+    )`,
+  ],
+];

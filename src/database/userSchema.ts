@@ -1,0 +1,24 @@
+import type { Kysely } from 'kysely';
+import type { ChecklistState } from '../domain/checklist/checklist';
+import type { Trip } from '../domain/trip/trip';
+
+/** JSON text. */
+type Json = string;
+
+/** The tables of `user.db` after the last migration. Timestamps are milliseconds since the Unix epoch. */
+interface UserSchema {
+  trip: Omit<Trip, 'allergenIds'> & { id: 1; allergenIds: Json; createdAt: number };
+  preference: { key: string; value: Json };
+  checklistState: ChecklistState;
+  menuScan: { id: string; createdAt: number };
+  menuScanPage: {
+    scanId: string;
+    pageIndex: number;
+    photoFileName: string | null;
+    width: number;
+    height: number;
+    lines: Json;
+  };
+}
+
+export type UserDatabase = Kysely<UserSchema>;

@@ -1,0 +1,80 @@
+import { computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import type { ContentRepository } from '../database/ContentRepository';
+import type { City } from '../domain/cities/city';
+import { guideSchema, type ContentPack, type Guide } from '../domain/content/contentPack';
+import { buildMenuIndex, type MenuIndex } from '../domain/menu/buildMenuIndex';
+import { dictionarySchema } from '../domain/menu/dictionary';
+import type { Services } from '../services/Services';
+
+export type DictionaryState = { status: 'loading' | 'failed' } | { status: 'ready'; menuIndex: MenuIndex };
+
+/** The installed content pack. */
+export class ContentStore {
+  version = 0;
+  dictionary: DictionaryState = { status: 'loading' };
+  private loadedGuide: Guide | null = null;
+
+  constructor(
+    private readonly repository: ContentRepository,
+    private readonly services: Pick<Services, 'bundledContent' | 'clock'>,
+  ) {
+    makeObservable<this, 'loadedGuide'>(this, {
+      version: observable,
+      dictionary: observableRef,
+      loadedGuide: observableRef,
+      citiesById: computed({ keepAlive: true }),
+    });
+  }
+
+  get guide(): Guide {
+    if (!this.loadedGuide) {
+      throw new Error('ContentStore.guide was read before loadGuide resolved.');
+    }
+    return this.loadedGuide;
+  }
+
+  get citiesById(): ReadonlyMap<string, City> {
+    return new Map(this.guide.cities.map(city => [city.id, city]));
+  }
+
+  async loadGuide(): Promise<void> {
+    await this.readGuide().catch(() => this.rebuildFromBundle());
+  }
+
+  async loadDictionary(): Promise<void> {
+    const readDictionary = () => this.repository.readTables(dictionarySchema.keyof().options);
+    try {
+      const tables = await readDictionary().catch(() => this.rebuildFromBundle().then(readDictionary));
+      const menuIndex = buildMenuIndex(tables);
+      runInAction(() => (this.dictionary = { status: 'ready', menuIndex }));
+    } catch {
+      runInAction(() => (this.dictionary = { status: 'failed' }));
+    }
+  }
+
+  /** Installs the bundled pack first when it is newer than the installed one, or of another format. */
+  private async readGuide(): Promise<void> {
+    const { bundledContent } = this.services;
+    const { manifest } = bundledContent;
+    let installed = await this.repository.readInstalledVersion();
+    if (installed?.formatVersion !== manifest.formatVersion || installed.version < manifest.version) {
+      await this.writePack(await bundledContent.loadPack());
+      installed = manifest;
+    }
+    const guide = await this.repository.readTables(guideSchema.keyof().options);
+    runInAction(() => {
+      this.version = installed.version;
+      this.loadedGuide = guide;
+    });
+  }
+
+  /** `content.db` holds nothing of the user's, so a damaged one is replaced. */
+  private async rebuildFromBundle(): Promise<void> {
+    await this.repository.deleteDatabase();
+    await this.readGuide();
+  }
+
+  private writePack(pack: ContentPack): Promise<void> {
+    return this.repository.installPack(pack, this.services.clock.getTimestamp());
+  }
+}

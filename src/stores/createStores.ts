@@ -1,0 +1,43 @@
+import { ChecklistRepository } from '../database/ChecklistRepository';
+import type { ContentRepository } from '../database/ContentRepository';
+import { MenuScanRepository } from '../database/MenuScanRepository';
+import { PreferenceRepository } from '../database/PreferenceRepository';
+import { TripRepository } from '../database/TripRepository';
+import type { UserDatabase } from '../database/userSchema';
+import type { Services } from '../services/Services';
+import { ChecklistStore } from './ChecklistStore';
+import { ContentStore } from './ContentStore';
+import { DeviceStore } from './DeviceStore';
+import { MenuScanStore } from './MenuScanStore';
+import { PreferenceStore } from './PreferenceStore';
+import { TripStore } from './TripStore';
+
+export type Stores = Awaited<ReturnType<typeof createStores>>;
+
+/** Resolves when every store has loaded. */
+export async function createStores(database: UserDatabase, contentRepository: ContentRepository, services: Services) {
+  const { clock } = services;
+  const deviceStore = new DeviceStore(services);
+  const contentStore = new ContentStore(contentRepository, services);
+  const preferenceStore = new PreferenceStore(new PreferenceRepository(database));
+  const tripStore = new TripStore(new TripRepository(database), deviceStore);
+  const checklistStore = new ChecklistStore(new ChecklistRepository(database), contentStore, tripStore, clock);
+  const menuScanStore = new MenuScanStore(new MenuScanRepository(database), services);
+
+  await Promise.all([
+    contentStore.loadGuide(),
+    preferenceStore.loadPreferences(),
+    tripStore.loadTrip(),
+    checklistStore.loadStates(),
+    menuScanStore.loadScans(),
+  ]);
+
+  return {
+    deviceStore,
+    contentStore,
+    preferenceStore,
+    tripStore,
+    checklistStore,
+    menuScanStore,
+  };
+}
