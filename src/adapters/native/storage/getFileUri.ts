@@ -1,0 +1,3 @@
+export function getFileUri(absolutePath: string): string {
+  return `file://${encodeURI(absolutePath)}`;
+}
