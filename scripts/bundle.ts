@@ -4,6 +4,10 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
 import { REACT_NATIVE_CLI_PATH, runNodeScript } from './native/runNodeScript';
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_MEGABYTES = 8;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|server)[\\/]/;
@@ -34,8 +38,8 @@ function buildBundle(platform: string, bundlePath: string): string[] {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  return sources.map(path => relative('.', path));
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexSourceMap;
+  return sections.flatMap(section => section.map.sources).map(path => relative('.', path));
 }
 
 function compileBytecode(bundlePath: string): string {
