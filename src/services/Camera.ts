@@ -18,7 +18,7 @@ export interface CameraViewProps {
   mode: 'menu' | 'qr';
   isTorchOn: boolean;
   /** Called in `qr` mode, repeatedly while a code is in view. */
-  onQrCodeRead: (payload: string) => void;
+  onQrCodeRead?: (payload: string) => void;
   /** Called when the camera cannot start. */
   onError: () => void;
 }

@@ -26,6 +26,8 @@ const lightColors = {
   /** A control over a fill, and over a camera image or photo. */
   fillOverlay: 'rgba(255, 255, 255, 0.16)',
   photoOverlay: 'rgba(0, 0, 0, 0.62)',
+  /** The top of the mountain header. */
+  sky: '#093F3B',
   photoBackground: '#121110',
   scrim: 'rgba(8, 16, 15, 0.5)',
   shadow: 'rgba(60, 48, 20, 0.07)',
@@ -55,6 +57,7 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
     warning: '#F0C469',
     warningContainer: '#352A10',
     spice: '#F08A3C',
+    sky: '#091A20',
     scrim: 'rgba(0, 0, 0, 0.66)',
     shadow: 'rgba(0, 0, 0, 0.2)',
   },

@@ -1,20 +1,21 @@
 import { useContext, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { colorsByScheme } from '../../theme/colors';
 import { ColorSchemeContext } from '../../theme/useColors';
 
 // Each gradient is its top and bottom colour.
 const PALETTES = {
   light: {
     sun: '#E9BE66',
-    sky: ['#093F3B', '#14705F'],
+    sky: [colorsByScheme.light.sky, '#14705F'],
     azurite: ['#62A8D2', '#1B7A70'],
     jade: ['#70D0AE', '#1B7A68'],
     foreground: ['#0B4F48', '#093F3A'],
   },
   dark: {
     sun: '#EAE3CD',
-    sky: ['#091A20', '#0F3936'],
+    sky: [colorsByScheme.dark.sky, '#0F3936'],
     azurite: ['#28597D', '#113D40'],
     jade: ['#217A66', '#11423A'],
     foreground: ['#0D302B', '#0C2522'],

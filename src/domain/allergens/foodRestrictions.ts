@@ -10,6 +10,13 @@ export const DIET_NAMES: Record<DietId, { en: string; zh: string }> = {
   no_beef: { en: 'No beef', zh: '不吃牛肉' },
 };
 
+/** What each diet leaves out. */
+export const DIET_CONFLICT_NAMES: Record<DietId, string> = {
+  vegetarian: 'Meat or seafood',
+  vegan: 'Animal products',
+  no_beef: 'Beef',
+};
+
 /** What the user avoids. */
 export interface FoodRestrictions {
   allergenIds: readonly AllergenId[];

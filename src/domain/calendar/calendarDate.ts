@@ -9,7 +9,16 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function getCalendarDate(timestamp: number, utcOffsetMinutes: number): CalendarDate {
-  return new Date(timestamp + utcOffsetMinutes * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 10);
+  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(0, 10);
+}
+
+/** The time of day as `HH:mm`. */
+export function formatTime(timestamp: number, utcOffsetMinutes: number): string {
+  return toLocalIsoString(timestamp, utcOffsetMinutes).slice(11, 16);
+}
+
+function toLocalIsoString(timestamp: number, utcOffsetMinutes: number): string {
+  return new Date(timestamp + utcOffsetMinutes * MILLISECONDS_PER_MINUTE).toISOString();
 }
 
 // `Date.parse` reads a CalendarDate as UTC midnight, where every day has the same length.

@@ -7,6 +7,8 @@ export interface AnalyzedPage extends MenuScanPage {
   items: MenuItem[];
 }
 
+export type PhotoPage = AnalyzedPage & { photoFileName: string };
+
 export interface AnalyzedScan {
   pages: AnalyzedPage[];
   /** Each dish once, in reading order. */
@@ -30,6 +32,10 @@ export function analyzeMenuScan(pages: readonly MenuScanPage[], menuIndex: MenuI
     items: [...itemsByName.values()],
     otherTexts: [...new Set(analyzedPages.flatMap(page => page.otherLines.map(line => line.text)))],
   };
+}
+
+export function listPhotoPages(pages: readonly AnalyzedPage[]): PhotoPage[] {
+  return pages.filter((page): page is PhotoPage => page.photoFileName !== null);
 }
 
 /** A screenshot can cut off a dish's price or description, so a repeat adds what it has. */

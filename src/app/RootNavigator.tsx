@@ -1,0 +1,62 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { observer } from 'mobx-react-lite';
+import { useStores } from '../hooks/useStores';
+import { ChecklistItemScreen } from '../screens/checklist/ChecklistItemScreen';
+import { ChecklistScreen } from '../screens/checklist/ChecklistScreen';
+import { EmergencyNumbersScreen } from '../screens/emergency/EmergencyNumbersScreen';
+import { DishDetailScreen } from '../screens/menu/DishDetailScreen';
+import { MenuPhotoScreen } from '../screens/menu/MenuPhotoScreen';
+import { MenuResultScreen } from '../screens/menu/MenuResultScreen';
+import { ScanHistoryScreen } from '../screens/menu/ScanHistoryScreen';
+import { OffersScreen } from '../screens/offers/OffersScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import type { RootStackParamList } from '../screens/routes';
+import { ScanScreen } from '../screens/scan/ScanScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { EditAllergensScreen } from '../screens/settings/EditAllergensScreen';
+import { EditTripScreen } from '../screens/settings/EditTripScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+const OVERLAY_OPTIONS = { animation: 'fade_from_bottom' } as const;
+
+export const RootNavigator = observer(function RootNavigator() {
+  const { tripStore } = useStores();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+      screenLayout={({ children, navigation }) => (
+        <RenderErrorBoundary onGoBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+          {children}
+        </RenderErrorBoundary>
+      )}
+    >
+      {tripStore.isOnboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
+          <Stack.Screen name="ChecklistItem" component={ChecklistItemScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} options={OVERLAY_OPTIONS} />
+          <Stack.Screen name="ScanHistory" component={ScanHistoryScreen} />
+          <Stack.Screen name="MenuResult" component={MenuResultScreen} />
+          <Stack.Screen name="MenuPhoto" component={MenuPhotoScreen} options={OVERLAY_OPTIONS} />
+          <Stack.Screen name="DishDetail" component={DishDetailScreen} />
+          <Stack.Screen name="Offers" component={OffersScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="EditTrip" component={EditTripScreen} />
+          <Stack.Screen name="EditAllergens" component={EditAllergensScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="EmergencyNumbers" component={EmergencyNumbersScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+});

@@ -1,0 +1,25 @@
+import { compareStructural, reaction } from 'mobx';
+import type { WidgetSnapshot } from '../domain/widget/widgetSnapshot';
+import type { Unsubscribe } from '../services/EventSource';
+import type { WidgetStorage } from '../services/WidgetStorage';
+import type { Stores } from '../stores/createStores';
+
+export function startReactions(stores: Stores, widgetStorage: WidgetStorage): Unsubscribe {
+  return reaction(
+    () => getWidgetSnapshot(stores),
+    snapshot => (snapshot ? widgetStorage.writeSnapshot(snapshot) : widgetStorage.deleteSnapshot()),
+    { fireImmediately: true, equals: compareStructural },
+  );
+}
+
+function getWidgetSnapshot({ tripStore, checklistStore }: Stores): WidgetSnapshot | null {
+  if (!tripStore.isOnboarded) {
+    return null;
+  }
+  return {
+    formatVersion: 1,
+    arrivalDate: tripStore.trip.arrivalDate,
+    completionPercent: checklistStore.progress.percent,
+    nextTaskTitle: checklistStore.progress.nextBlockingItem?.titleEn ?? null,
+  };
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { observer } from 'mobx-react-lite';
+import { useForm } from 'react-hook-form';
+import { Card } from '../../components/Card';
+import { ChineseText } from '../../components/ChineseText';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { Column } from '../../components/Column';
+import { Divider } from '../../components/Divider';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { RowGroup } from '../../components/RowGroup';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Text } from '../../components/Text';
+import { checklistNotesSchema } from '../../domain/checklist/checklist';
+import { useStores } from '../../hooks/useStores';
+import { useToggleChecklistItem } from '../../hooks/useToggleChecklistItem';
+import type { ScreenProps } from '../routes';
+import { ChecklistTags } from './ChecklistTags';
+import { FeatureLink } from './FeatureLink';
+
+export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route }: ScreenProps<'ChecklistItem'>) {
+  const { item } = route.params;
+  const { checklistStore } = useStores();
+  const toggleItem = useToggleChecklistItem(item.id);
+  const isDone = checklistStore.isDone(item.id);
+  const form = useForm({
+    resolver: zodResolver(checklistNotesSchema),
+    defaultValues: { notes: checklistStore.getNotes(item.id) },
+  });
+  return (
+    <FormScreen form={form} saveLabel="Save notes" onSave={({ notes }) => checklistStore.saveNotes(item.id, notes)}>
+      <Column gap="xs">
+        <ScreenTitle title={item.titleEn} />
+        <ChineseText color="textSecondary">{item.titleZh}</ChineseText>
+      </Column>
+      {!isDone && <ChecklistTags item={item} />}
+      <Card>
+        <Paragraph title="What to do" text={item.instruction} />
+        <Divider />
+        <Paragraph title="Why" text={item.reason} />
+        <Divider />
+        <Paragraph title="The usual mistake" text={item.mistake} />
+      </Card>
+      {item.feature && <FeatureLink feature={item.feature} />}
+      <RowGroup>
+        <ChoiceRow role="checkbox" title="I have done this" isChecked={isDone} onPress={toggleItem} />
+      </RowGroup>
+      <TextField control={form.control} name="notes" label="Notes" placeholder="A reference number, a reminder…" multiline />
+    </FormScreen>
+  );
+});
+
+function Paragraph({ title, text }: { title: string; text: string }) {
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="overline" color="primary">
+        {title}
+      </Text>
+      <Text selectable>{text}</Text>
+    </Column>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { MountainBackdrop } from '../../components/art/MountainBackdrop';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { describeTripPhase } from '../../domain/trip/describeTripPhase';
+import { TRIP_TYPE_NAMES } from '../../domain/trip/trip';
+import { useStores } from '../../hooks/useStores';
+import { radii, spacing } from '../../theme/spacing';
+
+export const HomeHeader = observer(function HomeHeader() {
+  const navigation = useNavigation();
+  const { contentStore, tripStore } = useStores();
+  const { trip, phase } = tripStore;
+  const cityName = contentStore.citiesById.get(trip.cityId)?.nameEn ?? 'China';
+  const countdown = phase.kind === 'undated' ? null : describeTripPhase(phase, cityName);
+  return (
+    <View style={styles.header}>
+      <MountainBackdrop />
+      <Row justify="space-between">
+        <Text variant="overline" color="onFillSecondary">{`${TRIP_TYPE_NAMES[trip.type]} trip`}</Text>
+        <IconButton icon={Settings} label="Settings" tone="onFill" onPress={() => navigation.navigate('Settings')} />
+      </Row>
+      {countdown ? (
+        <Column gap="xs">
+          <Text role="heading" variant="display" color="onFill" maxFontSizeMultiplier={1}>
+            {countdown.headline}
+          </Text>
+          <Text color="onFillSecondary" style={styles.detail}>
+            {countdown.detail}
+          </Text>
+        </Column>
+      ) : (
+        <Column gap="sm" align="flex-start">
+          <Text role="heading" variant="figure" color="onFill">
+            Your trip
+          </Text>
+          <Button label="Add arrival date" icon={CalendarPlus} tone="onFill" isCompact onPress={() => navigation.navigate('EditTrip')} />
+        </Column>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 236,
+    paddingTop: spacing.sm,
+    paddingBottom: 72,
+    paddingLeft: 20,
+    paddingRight: spacing.lg,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  // Keeps the text off the pale peaks.
+  detail: { maxWidth: '66%' },
+});

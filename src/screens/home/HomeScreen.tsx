@@ -1,0 +1,34 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/spacing';
+import { ArrivalReminders } from './ArrivalReminders';
+import { ChecklistCard } from './ChecklistCard';
+import { HomeHeader } from './HomeHeader';
+import { HomeTiles } from './HomeTiles';
+
+export function HomeScreen() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <FocusedStatusBar backgroundScheme="dark" />
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <ScrollView bounces={false}>
+        <HomeHeader />
+        <View style={styles.content}>
+          <ArrivalReminders />
+          <ChecklistCard />
+          <HomeTiles />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  statusBar: { backgroundColor: colors.sky },
+  content: { gap: spacing.md, marginTop: -spacing.xl, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+}));

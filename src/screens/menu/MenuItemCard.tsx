@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { StatusBanner } from '../../components/allergens/StatusBanner';
+import { Card } from '../../components/Card';
+import { ChineseText } from '../../components/ChineseText';
+import { Column } from '../../components/Column';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Dish } from '../../domain/menu/dictionary';
+import type { MenuItem } from '../../domain/menu/menuItem';
+import { spacing } from '../../theme/spacing';
+import { AllergenTags } from './AllergenTags';
+import { PriceList } from './PriceList';
+import { SpiceLevel } from './SpiceLevel';
+import { WordByWordText } from './WordByWordText';
+
+export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuItem }) {
+  const navigation = useNavigation();
+  const { dish } = item;
+  return (
+    <Card isPadded={false}>
+      <Touchable onPress={() => navigation.navigate('DishDetail', { item })}>
+        <StatusBanner item={item} />
+        <Column gap="xs" style={styles.body}>
+          <Row align="flex-start">
+            <Column flex={1}>{dish ? <DishName item={item} dish={dish} /> : <UnmatchedName item={item} />}</Column>
+            <PriceList prices={item.prices} />
+          </Row>
+          {dish ? <Text color="textSecondary">{dish.description}</Text> : <WordByWordText words={item.words} />}
+        </Column>
+      </Touchable>
+      <Row style={styles.footer}>
+        <Row gap="xs" canWrap style={styles.tags}>
+          <AllergenTags ingredients={item.ingredients} />
+        </Row>
+      </Row>
+    </Card>
+  );
+});
+
+function DishName({ item, dish }: { item: MenuItem; dish: Dish }) {
+  return (
+    <>
+      <Row gap="xs">
+        <Text variant="rowTitle" style={styles.name}>
+          {dish.en}
+        </Text>
+        <SpiceLevel level={dish.spiceLevel} />
+      </Row>
+      <Row align="baseline" canWrap style={styles.chineseName}>
+        <ChineseText style={styles.name}>{item.sourceText}</ChineseText>
+        <Text variant="caption" color="textSecondary" style={styles.name}>
+          {dish.pinyin}
+        </Text>
+      </Row>
+      {item.matchType === 'approximate' && <Text variant="caption" color="warning">{`Approximate match: ${dish.zh}`}</Text>}
+    </>
+  );
+}
+
+function UnmatchedName({ item }: { item: MenuItem }) {
+  return (
+    <>
+      {item.en !== '' && item.en !== item.sourceText && <Text variant="rowTitle">{item.en}</Text>}
+      <Row align="baseline" canWrap style={styles.chineseName}>
+        <ChineseText variant="rowText" style={styles.name}>
+          {item.sourceText}
+        </ChineseText>
+        <Text variant="caption" color="textSecondary">
+          Not in dictionary
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  name: { flexShrink: 1 },
+  chineseName: { rowGap: 0, columnGap: 6 },
+  footer: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  tags: { flex: 1, paddingVertical: spacing.xs },
+});
