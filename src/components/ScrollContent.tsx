@@ -1,27 +1,36 @@
-import { useRef, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet, TextInput, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import { useCallback, useEffect, useRef, type ComponentRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, TextInput, View, type ScrollViewProps } from 'react-native';
 import { spacing } from '../theme/spacing';
 
 type ScrollContentProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 
-/** Scrolling content with the screen's margins. It keeps the focused field in view when the keyboard shrinks it. */
+/** Scrolling content with the screen's margins. It keeps the focused field and its error above the keyboard. */
 export function ScrollContent({ children, refreshControl }: ScrollContentProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
+  const viewportHeightRef = useRef(0);
 
-  function revealFocusedField(event: LayoutChangeEvent) {
-    const viewportHeight = event.nativeEvent.layout.height;
-    if (contentRef.current) {
+  const revealFocusedField = useCallback(() => {
+    if (Keyboard.isVisible() && contentRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top + height + spacing.xxl - viewportHeight) });
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top + height + spacing.xxl - viewportHeightRef.current) });
       });
     }
-  }
+  }, []);
+
+  // The viewport shrinks before `keyboardDidShow` on iOS and after it on Android, so both events are handled.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedField);
+    return () => subscription.remove();
+  }, [revealFocusedField]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={revealFocusedField}
+      onLayout={event => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        revealFocusedField();
+      }}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -1,0 +1,39 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const LAYOUT_DELAY_MS = 250;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+/** Writes the screen in light and dark, and checks both with axe. A dense screen is also written at 320 × 568. */
+export async function captureScreen(page: Page, name: string, { isDense = false } = {}) {
+  const viewport = page.viewportSize()!;
+  const session = await page.context().newCDPSession(page);
+  const setInsets = (insets: object) => session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const insets = viewport.width > viewport.height ? { left: 47, right: 47, bottom: 21 } : { top: 47, bottom: 34 };
+
+  await setInsets(insets);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await writeScreenshot(page, `${colorScheme}/${name}`);
+    expect.soft(await listSeriousViolations(page), `${name} in ${colorScheme}`).toEqual([]);
+  }
+  if (isDense) {
+    await setInsets({ top: 20 });
+    await page.setViewportSize(SMALL_VIEWPORT);
+    await writeScreenshot(page, `small/${name}`);
+    await page.setViewportSize(viewport);
+    await setInsets(insets);
+  }
+}
+
+async function writeScreenshot(page: Page, relativePath: string) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/${relativePath}.png` });
+}
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+}
