@@ -13,6 +13,7 @@ const MAX_BYTECODE_MEGABYTES = 8;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|test|server)[\\/]/;
 const HERMESC_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = { darwin: 'osx-bin', win32: 'win64-bin' };
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform] ?? 'linux64-bin'}/hermesc`;
+const HERMESC_RELEASE_FLAGS = ['-emit-binary', '-O', '-output-source-map', '-w'];
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['ios', 'android']) {
@@ -44,6 +45,6 @@ function buildBundle(platform: string, bundlePath: string): string[] {
 
 function compileBytecode(bundlePath: string): string {
   const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
+  execFileSync(HERMESC_PATH, [...HERMESC_RELEASE_FLAGS, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
   return bytecodePath;
 }
