@@ -21,7 +21,7 @@ export const COURSES = [
 
 // prettier-ignore
 const TERM_KINDS = [
-  'protein', 'food', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute',
+  'protein', 'food', 'part', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute',
   'omission', 'brand', 'portion', 'marketing', 'connector', 'heading', 'word', 'english',
 ] as const;
 

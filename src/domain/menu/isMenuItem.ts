@@ -15,7 +15,7 @@ export function isMenuItem({ item, segments }: NameAnalysis, hasPrice: boolean):
     return ideographCount >= 2 || LATIN_WORD.test(item.normalizedName) || segments.some(isFood);
   }
   const isHeading =
-    segments.some(({ kind }) => kind === 'heading') ||
+    (segments.some(isFood) ? segments.slice(-1) : segments).some(({ kind }) => kind === 'heading') ||
     segments.every(({ kind }) => kind === 'marketing' || kind === 'portion' || kind === 'quantity');
   // Recognisers read ornaments as a character or two of general meaning, such as 人人.
   const mayBeFood = segments.some(segment => isFood(segment) || segment.kind === 'unknown');

@@ -5,6 +5,7 @@ import type { MatchType, MenuItem, MenuWord } from '../menuItem';
 import { collectIngredients } from './collectIngredients';
 import { composeEnglish } from './composeEnglish';
 import { correctPhrase } from './correctPhrase';
+import { decomposeDishes } from './decomposeDishes';
 import { joinPhrases } from './joinPhrases';
 import { readPhrase, type Reading } from './readPhrase';
 import { affectsRecipe, isLatin, type Segment } from './segment';
@@ -27,9 +28,9 @@ export function analyzeName(sourceText: string, text: string, menuIndex: MenuInd
     const correctedReading = correctPhrase(phrase.text, literalReading.segments, menuIndex);
     // The literal reading keeps its warnings, in case the correction is wrong.
     readings.push(literalReading, ...(correctedReading ? [correctedReading] : []));
-    return { separator: phrase.separator, segments: (correctedReading ?? literalReading).segments };
+    return { separator: phrase.separator, reading: correctedReading ?? literalReading };
   });
-  const allSegments = phrases.flatMap(phrase => phrase.segments);
+  const allSegments = phrases.flatMap(phrase => phrase.reading.segments);
   const chineseSegments = allSegments.filter(segment => affectsRecipe(segment) && !isLatin(segment));
   const onlyDish = chineseSegments.length === 1 ? chineseSegments[0]?.dish : undefined;
   const hasLatinName = allSegments.some(isLatin) && !isTranslation(text, onlyDish);
@@ -46,7 +47,7 @@ export function analyzeName(sourceText: string, text: string, menuIndex: MenuInd
       : joinPhrases(
           phrases.map(phrase => ({
             separator: phrase.separator,
-            text: composeEnglish(phrase.segments.filter(isInName), menuIndex),
+            text: composeEnglish(decomposeDishes(phrase.reading).filter(isInName), menuIndex),
           })),
         );
   const item: MenuItem = {

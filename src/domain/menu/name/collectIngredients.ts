@@ -2,6 +2,7 @@ import type { MenuIndex } from '../buildMenuIndex';
 import { FLESH_TAGS, FOOD_TAGS, type FoodTag } from '../dictionary';
 import { getIngredients } from '../getIngredients';
 import type { IngredientList } from '../menuItem';
+import { decomposeDishes } from './decomposeDishes';
 import { findAlternativeWords } from './findAlternativeWords';
 import type { Reading } from './readPhrase';
 import { isFood, type Segment } from './segment';
@@ -24,6 +25,12 @@ export function collectIngredients(readings: readonly Reading[], menuIndex: Menu
       }
       optionalIds.push(...entry.optionalIngredientIds);
     });
+    // A dish inside a longer name is no longer that recipe, so what its words suggest applies too.
+    for (const { term } of decomposeDishes(reading)) {
+      if (term && !isNotice) {
+        optionalIds.push(...term.ingredientIds, ...term.optionalIngredientIds);
+      }
+    }
     for (const word of findAlternativeWords(reading, menuIndex)) {
       optionalIds.push(...word.ingredientIds, ...('kind' in word ? [] : word.optionalIngredientIds));
     }

@@ -26,15 +26,18 @@ const SINGULAR_ENDINGS: [RegExp, string][] = [
   [/leaves$/, 'leaf'],
   [/s$/, ''],
 ];
+const REPEATED_WORD = /\b([a-z]{4,}) (?=\1\b)/g;
 const PREPOSITION = / (?:with|in|over|on) |,/;
 
 /** Puts the words of one phrase in English order: 芹菜炒牛肉盖饭 is "stir-fried beef with celery, over rice". */
 export function composeEnglish(segments: readonly Segment[], menuIndex: MenuIndex): string {
   let clause = createClause('');
   const clauses = [clause];
+  const hasFood = segments.some(isFood);
   segments.forEach((segment, index) => {
     const en = translateSegment(segment, menuIndex);
-    if (en === null) {
+    // Beside a food, a lone poetic character only garbles the name. The word-by-word reading keeps it.
+    if (en === null || (hasFood && segment.kind === 'word' && segment.zh.length === 1)) {
       return;
     }
     if (segment.kind === 'connector') {
@@ -44,7 +47,7 @@ export function composeEnglish(segments: readonly Segment[], menuIndex: MenuInde
       addWord(clause, segment, en, segments[index - 1]);
     }
   });
-  return joinWords(clauses.map(formatClause));
+  return joinWords(clauses.map(formatClause)).replace(REPEATED_WORD, '');
 }
 
 function createClause(connector: string): Clause {
@@ -54,7 +57,9 @@ function createClause(connector: string): Clause {
 function addWord(clause: Clause, segment: Segment, en: string, previous: Segment | undefined): void {
   const { kind } = segment;
   const previousNoun = previous && isFood(previous) ? clause.nouns.at(-1) : undefined;
-  if (isFood(segment)) {
+  if (kind === 'part' && previousNoun) {
+    previousNoun.en = `${toSingular(previousNoun.en)} ${en}`;
+  } else if (isFood(segment)) {
     clause.nouns.push({ kind, en: prependAdjectives(clause.modifiers.splice(0), en) });
   } else if (kind === 'cut' && previousNoun) {
     previousNoun.en = prependAdjectives([en], previousNoun.en);
@@ -94,13 +99,15 @@ function formatNouns(adjectives: string[], nouns: Noun[]): string {
   }
   if (last.kind === 'form' && nouns.length > 1) {
     const fillings = nouns.slice(0, -1);
-    const isShort = fillings.length <= 2 && fillings.every(({ kind, en }) => kind !== 'dish' && !PREPOSITION.test(en));
+    const isShort =
+      fillings.length <= (adjectives.length > 0 ? 1 : 2) &&
+      fillings.every(({ kind, en }) => kind !== 'dish' && !PREPOSITION.test(en));
     return isShort
       ? prependAdjectives(adjectives, `${formatList(fillings.map(({ en }) => toSingular(en)))} ${last.en}`)
       : `${last.en} with ${formatNouns(adjectives, fillings).replace(' with ', fillings.length > 2 ? ', ' : ' and ')}`;
   }
   const main = nouns.filter(({ kind }) => kind === 'dish' || kind === 'protein').at(-1) ?? last;
-  const sides = formatList(nouns.filter(noun => noun !== main).map(({ en }) => en));
+  const sides = formatList(nouns.filter(({ en }) => !hasWords(main.en, en)).map(({ en }) => en));
   const conjunction = main.en.includes(' with ') ? 'and' : 'with';
   return prependAdjectives(adjectives, main.en) + (sides && ` ${conjunction} ${sides}`);
 }
@@ -108,9 +115,13 @@ function formatNouns(adjectives: string[], nouns: Noun[]): string {
 function prependAdjectives(adjectives: string[], noun: string): string {
   return adjectives.reduceRight(
     (text, adjective, index) =>
-      adjective === adjectives[index + 1] || ` ${noun} `.includes(` ${adjective} `) ? text : `${adjective} ${text}`,
+      adjective === adjectives[index + 1] || hasWords(noun, adjective) ? text : `${adjective} ${text}`,
     noun,
   );
+}
+
+function hasWords(text: string, words: string): boolean {
+  return ` ${text} `.includes(` ${words} `);
 }
 
 function toSingular(noun: string): string {

@@ -12,7 +12,9 @@ export interface Segment {
 }
 
 export function isFood({ kind }: Segment): boolean {
-  return kind === 'protein' || kind === 'food' || kind === 'form' || kind === 'dish' || kind === 'brand';
+  return (
+    kind === 'protein' || kind === 'food' || kind === 'part' || kind === 'form' || kind === 'dish' || kind === 'brand'
+  );
 }
 
 /** False for the segments that an exact match disregards. */
