@@ -1,13 +1,11 @@
 import type { MenuIndex } from './buildMenuIndex';
 import { isMenuItem } from './isMenuItem';
-import { attachLeadingPrices } from './layout/attachLeadingPrices';
-import { attachLinesBelow } from './layout/attachLinesBelow';
-import { attachRowPrices } from './layout/attachRowPrices';
-import { hasPrice, type Entry } from './layout/entry';
+import { isItemName, type Entry } from './layout/entry';
+import { groupEntries } from './layout/groupEntries';
 import { joinCharacterBoxes } from './layout/joinCharacterBoxes';
 import { splitLine, type Cell } from './layout/splitLine';
-import { createTextBox, uniteFrames, type TextBox } from './layout/textBox';
-import type { MenuItem } from './menuItem';
+import { createTextBox, uniteFrames } from './layout/textBox';
+import type { IngredientList, MenuItem } from './menuItem';
 import { analyzeName } from './name/analyzeName';
 import type { RecognizedLine } from './recognizedPage';
 
@@ -18,30 +16,20 @@ export interface MenuPageAnalysis {
 }
 
 export function analyzeMenuPage(lines: readonly RecognizedLine[], menuIndex: MenuIndex): MenuPageAnalysis {
-  const recognizedBoxes = lines.map((line, index) => createTextBox(line, lines.length - index, menuIndex));
-  const boxes = joinCharacterBoxes(
-    recognizedBoxes.filter(({ text }) => text !== ''),
-    menuIndex,
-  );
+  const recognizedBoxes = lines
+    .map((line, index) => createTextBox(line, lines.length - index, menuIndex))
+    .filter(({ text }) => text !== '');
+  const boxes = joinCharacterBoxes(recognizedBoxes, menuIndex);
   const entriesByLine = boxes.map(box => splitLine(box, menuIndex).map(cell => createEntry(cell, menuIndex)));
-  const entries = entriesByLine.flat();
-  attachRowPrices(entries);
-  entriesByLine.forEach(attachLeadingPrices);
-  attachLinesBelow(entries);
+  const nameEntries = groupEntries(entriesByLine).filter(isItemName);
 
-  const items: MenuItem[] = [];
-  const itemLines = new Set<TextBox>();
-  for (const entry of entries) {
-    if (entry.name && !entry.owner && isMenuItem(entry.name, hasPrice(entry))) {
-      const parts = listParts(entry);
-      items.push(createItem(entry.name.item, entry.cell, parts));
-      [entry, ...parts].forEach(({ cell }) => itemLines.add(cell.line));
-    }
-  }
-  const otherLines = boxes
-    .filter(box => !itemLines.has(box))
-    .map(({ sourceText, frame, isMeasured }) => (isMeasured ? { text: sourceText, frame } : { text: sourceText }));
-  return { items, otherLines };
+  const itemLines = new Set(nameEntries.flatMap(listWithParts).map(({ cell }) => cell.line));
+  return {
+    items: nameEntries.map(entry => createItem(entry.name.item, listWithParts(entry))),
+    otherLines: boxes
+      .filter(box => !itemLines.has(box))
+      .map(({ sourceText, frame, isMeasured }) => (isMeasured ? { text: sourceText, frame } : { text: sourceText })),
+  };
 }
 
 function createEntry(cell: Cell, menuIndex: MenuIndex): Entry {
@@ -51,21 +39,25 @@ function createEntry(cell: Cell, menuIndex: MenuIndex): Entry {
   return { cell, name: isPriceOnly ? null : name, owner: null, parts: [] };
 }
 
-function listParts({ parts }: Entry): Entry[] {
-  return parts.flatMap(part => [part, ...listParts(part)]);
+function listWithParts(entry: Entry): Entry[] {
+  return [entry].concat(entry.parts.flatMap(listWithParts));
 }
 
-function createItem(nameItem: MenuItem, cell: Cell, parts: Entry[]): MenuItem {
-  const item = { ...nameItem, prices: cell.prices, frame: cell.isMeasured ? cell.frame : null };
-  for (const part of parts) {
-    item.prices = [...item.prices, ...part.cell.prices];
-    item.frame &&= uniteFrames(item.frame, part.cell.frame);
-    if (part.name) {
-      const { ingredients } = part.name.item;
-      const usual = new Set([...item.ingredients.usual, ...ingredients.usual]);
-      const optional = new Set([...item.ingredients.optional, ...ingredients.optional]);
-      item.ingredients = { usual: [...usual], optional: [...optional].filter(ingredient => !usual.has(ingredient)) };
+function createItem(nameItem: MenuItem, entries: Entry[]): MenuItem {
+  const item = { ...nameItem, prices: entries.flatMap(({ cell }) => cell.prices) };
+  for (const { cell, name } of entries) {
+    if (cell.isMeasured) {
+      item.frame = item.frame ? uniteFrames(item.frame, cell.frame) : cell.frame;
+    }
+    if (name && name.item !== nameItem) {
+      item.ingredients = uniteIngredients(item.ingredients, name.item.ingredients);
     }
   }
   return item;
+}
+
+function uniteIngredients(first: IngredientList, second: IngredientList): IngredientList {
+  const usual = new Set([...first.usual, ...second.usual]);
+  const optional = new Set([...first.optional, ...second.optional]);
+  return { usual: [...usual], optional: [...optional].filter(ingredient => !usual.has(ingredient)) };
 }

@@ -1,4 +1,4 @@
-import { hasPrice, type Entry } from './entry';
+import { hasPrice, isItemName, type Entry } from './entry';
 
 /**
  * A line that starts with an unclaimed price and ends with an unpriced name prints each price before its name:
@@ -7,7 +7,7 @@ import { hasPrice, type Entry } from './entry';
 export function attachLeadingPrices(lineEntries: Entry[]): void {
   const first = lineEntries[0];
   const last = lineEntries.at(-1);
-  if (first && last && !first.name && !first.owner && !hasPrice(last)) {
+  if (first && last && !first.name && !first.owner && !hasPrice(last) && isItemName(last)) {
     const prices = lineEntries.map(({ cell }) => cell.prices);
     lineEntries.forEach(({ cell }, index) => {
       cell.prices = prices[index - 1] ?? [];

@@ -19,7 +19,7 @@ interface Pair {
 
 /** Gives each price that has a box of its own to the name on its left. */
 export function attachRowPrices(entries: Entry[]): void {
-  if (entries.every(({ name }) => name)) {
+  if (entries.every(({ name, owner }) => name ?? owner)) {
     return;
   }
   const candidates = entries.filter(entry => !isStrayMark(entry));
@@ -55,7 +55,9 @@ function findPairs(entries: Entry[], slope: number): Pair[] {
 
   return nodes.flatMap(({ entry: price, left, height, middle }, index) => {
     let nearest: Pair | undefined;
-    for (const other of price.name ? [] : nodes.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT)) {
+    for (const other of price.name || price.owner
+      ? []
+      : nodes.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT)) {
       const offset = Math.abs(other.middle - middle) / height;
       if (offset <= MAX_ROW_OFFSET && other.left < left && other.right < left + height) {
         const pair = { price, neighbor: other.entry, gap: (left - other.right) / height, offset };

@@ -54,19 +54,19 @@ function readSpan(text: string, start: number, end: number, minStart: number, me
     prefix.hasCurrency ||
     suffix.isMarked ||
     (amounts.every(amount => Number(amount) > 0 && Number(amount) <= MAX_UNMARKED_AMOUNT) &&
-      !isQuantity(text, start, end, menuIndex) &&
+      !isPartOfName(text, start, end, menuIndex) &&
       (portion !== null || !isNumbering(text.slice(Math.max(minStart, start - 80), start), text.slice(end, end + 4))));
   return isPrice && amounts.every(amount => AMOUNT.test(amount))
     ? {
         start: prefix.start,
         end: suffix.end,
-        prices: amounts.map(amount => ({ kind: 'fixed', amount, portion, unit: suffix.unit })),
+        prices: amounts.map(amount => ({ kind: 'fixed', amount, portion, unit: suffix.unit ?? prefix.unit })),
       }
     : null;
 }
 
-/** A grade or a quantity: M9和牛, 10串. */
-function isQuantity(text: string, start: number, end: number, menuIndex: MenuIndex): boolean {
+/** A grade, a quantity or a brand: M9和牛, 10串, 7喜. */
+function isPartOfName(text: string, start: number, end: number, menuIndex: MenuIndex): boolean {
   const textAfter = text.slice(end, end + 2);
   const isGrade =
     LONE_LETTER_AHEAD.test(textAfter) ||
@@ -74,7 +74,10 @@ function isQuantity(text: string, start: number, end: number, menuIndex: MenuInd
   const unit = findPriceWordAfter(text, end, ['unit', 'measure'], menuIndex);
   // In 宫保鸡丁38锅包肉42, 锅 starts the next name.
   const startsName = unit?.zh.length === 1 && menuIndex.maxNameLengthByPrefix.has(textAfter);
-  return isGrade || (unit !== undefined && !startsName);
+  const isBrand = [text.substring(start - 2, end), text.slice(start, end + 1)].some(name =>
+    menuIndex.dishesByName.has(name),
+  );
+  return isGrade || isBrand || (unit !== undefined && !startsName);
 }
 
 /** The number of the name after it: 2.花生米, 102传统铜锅. */

@@ -1,6 +1,7 @@
 import type { MenuIndex } from '../buildMenuIndex';
 import { findPriceWordBefore } from '../findPriceWord';
-import type { PricePortion } from '../menuItem';
+import type { PricePortion, PriceUnit } from '../menuItem';
+import { createPriceUnit } from './createPriceUnit';
 
 interface PricePrefix {
   start: number;
@@ -8,12 +9,14 @@ interface PricePrefix {
   /** True when a word such as 月售 or 原价 says that the number is not what the dish costs. */
   isCount: boolean;
   portion: PricePortion | null;
+  unit: PriceUnit | null;
 }
 
 const FILLER_CHARACTERS = ' \t:.…)';
+const UNIT_MARKERS = '每/(';
 const MAX_WORD_LENGTH = 6;
 
-/** Reads backwards from the number at `numberStart`, no further than `minStart`: 大份 ¥, 月售. */
+/** Reads backwards from the number at `numberStart`, no further than `minStart`: 大份 ¥, 每斤, 月售. */
 export function readPricePrefix(
   text: string,
   numberStart: number,
@@ -35,15 +38,24 @@ export function readPricePrefix(
   );
   const hasCurrency = currency !== undefined && currencyEnd > minStart;
   const start = hasCurrency ? currencyEnd - currency.zh.length : numberStart;
+  const prefix: PricePrefix = { start, hasCurrency, isCount: false, portion: null, unit: null };
 
   const labelEnd = skipFiller(start);
-  const label = findPriceWordBefore(text, labelEnd, ['size', 'counter'], menuIndex);
+  const label = findPriceWordBefore(text, labelEnd, ['size', 'counter', 'unit'], menuIndex);
   const labelStart = labelEnd - (label?.zh.length ?? 0);
-  if (!label || labelStart < minStart || endsLongerWord(text, labelStart, labelEnd, menuIndex)) {
-    return { start, hasCurrency, isCount: false, portion: null };
+  if (!label || labelStart < minStart) {
+    return prefix;
   }
-  const isCount = label.role === 'counter';
-  return { start: labelStart, hasCurrency, isCount, portion: isCount ? null : { zh: label.zh, en: label.en } };
+  if (label.role === 'unit') {
+    const isPerUnit = labelStart > minStart && UNIT_MARKERS.includes(text.charAt(labelStart - 1));
+    return isPerUnit ? { ...prefix, start: labelStart - 1, unit: createPriceUnit(label, '') } : prefix;
+  }
+  if (endsLongerWord(text, labelStart, labelEnd, menuIndex)) {
+    return prefix;
+  }
+  return label.role === 'counter'
+    ? { ...prefix, start: labelStart, isCount: true }
+    : { ...prefix, start: labelStart, portion: { zh: label.zh, en: label.en } };
 }
 
 /** The 中 of 鸡翅中 is not a size. */

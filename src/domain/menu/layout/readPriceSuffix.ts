@@ -2,6 +2,7 @@ import type { MenuIndex } from '../buildMenuIndex';
 import type { PriceWord } from '../dictionary';
 import { findPriceWordAfter } from '../findPriceWord';
 import type { PricePortion, PriceUnit } from '../menuItem';
+import { createPriceUnit } from './createPriceUnit';
 
 interface PriceSuffix {
   end: number;
@@ -50,7 +51,7 @@ export function readPriceSuffix(
   ) {
     suffix.end = unit.end;
     suffix.isMarked ||= hasSlash;
-    suffix.unit = createUnit(unit.word, unit.lead.replace(/\D/g, ''));
+    suffix.unit = createPriceUnit(unit.word, unit.lead.replace(/\D/g, ''));
   }
   const size = mayHavePortion ? readWord(BEFORE_SIZE, ['size']) : undefined;
   if (size && !matchAt(size.lead === '' || size.lead === '(' ? NAME_AHEAD : NAME_OR_PRICE_AHEAD, text, size.end)) {
@@ -63,12 +64,4 @@ export function readPriceSuffix(
 function matchAt(stickyPattern: RegExp, text: string, index: number): string {
   stickyPattern.lastIndex = index;
   return stickyPattern.exec(text)?.[0] ?? '';
-}
-
-/** `count` is the 3 of 10元/3串, or empty. */
-function createUnit({ zh, en, grams }: PriceWord, count: string): PriceUnit {
-  if (grams !== null) {
-    return { zh: count + zh, en: `per ${grams * Number(count || 1)} g`, isWeight: true };
-  }
-  return { zh: count + zh, en: Number(count) > 1 ? `for ${count}` : en, isWeight: false };
 }

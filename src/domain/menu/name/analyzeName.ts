@@ -81,7 +81,7 @@ function isNumbering({ kind, zh }: Segment): boolean {
 /** 金针菇 肥牛 reads as one dish, but may be two, so it has the ingredients of all three. */
 function readSpacedDishes(text: string, menuIndex: MenuIndex): Reading[] {
   const parts = text.split(/\s+/);
-  return parts.length > 1
+  return parts.length > 1 && parts.some(part => part.length > 1)
     ? parts.filter(part => menuIndex.dishesByName.has(part)).map(part => readPhrase(part, menuIndex))
     : [];
 }

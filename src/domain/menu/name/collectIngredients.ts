@@ -11,8 +11,10 @@ import { isFood, type Segment } from './segment';
 export function collectIngredients(readings: readonly Reading[], menuIndex: MenuIndex): IngredientList {
   const usualIds: string[] = [];
   const optionalIds: string[] = [];
+  const isNotice =
+    !readings.some(({ segments }) => segments.some(isFood)) &&
+    readings.some(({ segments }) => segments.some(({ kind }) => kind === 'heading'));
   for (const reading of readings) {
-    const isNotice = reading.segments.some(({ kind }) => kind === 'heading') && !reading.segments.some(isFood);
     reading.segments.forEach((segment, index) => {
       const entry = segment.term ?? segment.dish;
       // In an address, a place suggests no cooking style.

@@ -10,43 +10,64 @@ const MAX_PHRASE_LENGTH = 40;
  * and names no ingredient can be wrong, so 羊肉 never becomes 牛肉.
  */
 export function correctPhrase(text: string, segments: Segment[], menuIndex: MenuIndex): Reading | null {
-  if (segments.length < 2 || text.length > MAX_PHRASE_LENGTH) {
+  if (text.length > MAX_PHRASE_LENGTH) {
     return null;
   }
   let bestReading: Reading | null = null;
-  for (const suspect of segments.filter(({ zh, term }) => zh.length === 1 && !term?.ingredientIds.length)) {
-    const lookAlikes = menuIndex.lookAlikesByCharacter.get(suspect.zh) ?? [];
-    for (const character of [...lookAlikes, ...inferCharacter(text, segments, suspect, menuIndex)]) {
-      const reading = readPhrase(text.slice(0, suspect.start) + character + text.slice(suspect.end), menuIndex);
-      const isPlausible = hasNoFoodMeaning(suspect) || (reading.segments.length === 1 && text.length > 3);
-      if (isPlausible && reading.segments.length < (bestReading?.segments ?? segments).length) {
-        bestReading = reading;
+  for (const suspect of segments.filter(isSuspect)) {
+    for (let index = suspect.start; index < suspect.end; index++) {
+      const lookAlikes = menuIndex.lookAlikesByCharacter.get(text.charAt(index)) ?? [];
+      for (const character of lookAlikes.concat(inferCharacter(text, index, suspect, segments, menuIndex) ?? [])) {
+        const reading = readPhrase(text.slice(0, index) + character + text.slice(index + 1), menuIndex);
+        // A cooking word is doubted only when the correction makes the whole phrase one long name.
+        const isPlausible = hasNoFoodMeaning(suspect) || (reading.segments.length === 1 && text.length > 3);
+        if (isPlausible && countWords(reading.segments) < countWords(bestReading?.segments ?? segments)) {
+          bestReading = reading;
+        }
       }
     }
   }
   return bestReading;
 }
 
+function isSuspect({ kind, zh, term, dish }: Segment): boolean {
+  return kind === 'unknown' || (zh.length === 1 && !dish && !term?.ingredientIds.length);
+}
+
 function hasNoFoodMeaning({ kind }: Segment): boolean {
   return kind === 'unknown' || kind === 'latin' || kind === 'word' || kind === 'heading';
 }
 
-/** The replacement for `suspect` that makes the phrase a dish name, if exactly one dish fits. */
-function inferCharacter(text: string, segments: Segment[], suspect: Segment, menuIndex: MenuIndex): string[] {
+function countWords(segments: Segment[]): number {
+  return segments.reduce((count, { kind, zh }) => count + (kind === 'unknown' ? zh.length : 1), 0);
+}
+
+/** The character that, at `index`, makes the phrase a dish name, if exactly one dish fits. */
+function inferCharacter(
+  text: string,
+  index: number,
+  suspect: Segment,
+  segments: Segment[],
+  menuIndex: MenuIndex,
+): string | null {
   if (!hasNoFoodMeaning(suspect)) {
-    return [];
+    return null;
   }
   const nameSegments = segments.filter(segment => segment === suspect || (affectsRecipe(segment) && !isLatin(segment)));
-  const prefix = text.slice(nameSegments[0]?.start, suspect.start);
-  const suffix = text.slice(suspect.end, nameSegments.at(-1)?.end);
-  const nameLength = prefix.length + 1 + suffix.length;
-  const names = (
-    menuIndex.dishNamesByAffix.get(prefix.length >= 2 ? prefix.slice(0, 2) : suffix.slice(-2)) ?? []
-  ).filter(name => name.length === nameLength && name.startsWith(prefix) && name.endsWith(suffix));
+  const prefix = text.slice(nameSegments[0]?.start, index);
+  const suffix = text.slice(index + 1, nameSegments.at(-1)?.end);
+  // Beside a complete name, a character is an addition: 鑫牛肉面 is not 炒牛肉面.
+  if (menuIndex.dishesByName.has(prefix + suffix)) {
+    return null;
+  }
+  const affix = prefix.length >= 2 ? prefix.slice(0, 2) : suffix.slice(-2);
+  const names = (menuIndex.dishNamesByAffix.get(affix) ?? []).filter(
+    name => name.length === prefix.length + 1 + suffix.length && name.startsWith(prefix) && name.endsWith(suffix),
+  );
   const character = names[0]?.charAt(prefix.length);
   if (!character || new Set(names.map(name => menuIndex.dishesByName.get(name))).size > 1) {
-    return [];
+    return null;
   }
   // A real word is not replaced by an animal: 清蒸江鱼 is a river fish, not a misread 清蒸鲈鱼.
-  return suspect.term && menuIndex.termsByName.get(character)?.kind === 'protein' ? [] : [character];
+  return suspect.term && menuIndex.termsByName.get(character)?.kind === 'protein' ? null : character;
 }

@@ -1,0 +1,40 @@
+import {
+  attachEntry,
+  getVerticalGap,
+  hasPrice,
+  hasSmallerFont,
+  isItemName,
+  isProse,
+  MAX_ITEM_HEIGHT,
+  type Entry,
+} from './entry';
+import { findEntriesAbove } from './findEntriesAbove';
+import { getFontSize } from './textBox';
+
+/**
+ * Gives a name the unclaimed price under it and the text in between, as on the cards of an ordering app. The price's
+ * left edge must be within `maxIndent` font sizes of the name's.
+ */
+export function attachPricesBelow(entries: Entry[], { maxIndent }: { maxIndent: number }): void {
+  findEntriesAbove(entries, ({ name, owner, cell }) => !name && !owner && cell.prices.length > 0).forEach(
+    (entriesAbove, price) => {
+      const previousPriceIndex = entriesAbove.findIndex(hasPrice);
+      const card = entriesAbove
+        .slice(0, previousPriceIndex < 0 ? undefined : previousPriceIndex)
+        .filter(entry => isItemName(entry) && getVerticalGap(entry, price) <= MAX_ITEM_HEIGHT);
+      const nameIndex = card.findIndex((entry, index) => !describesEntry(entry, card[index + 1]));
+      const owner = card[nameIndex];
+      if (
+        owner &&
+        Math.abs(price.cell.frame.left - owner.cell.frame.left) <= maxIndent * getFontSize(owner.cell.frame)
+      ) {
+        [...card.slice(0, nameIndex), price].forEach(part => attachEntry(part, owner));
+      }
+    },
+  );
+}
+
+function describesEntry(entry: Entry, entryAbove: Entry | undefined): boolean {
+  // A dictionary dish is never taken for the description of a heading.
+  return entryAbove !== undefined && !entry.name?.item.dish && (hasSmallerFont(entry, entryAbove) || isProse(entry));
+}
