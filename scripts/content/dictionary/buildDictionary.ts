@@ -1,5 +1,7 @@
+import { buildMenuIndex } from '../../../src/domain/menu/buildMenuIndex';
 import type { Dictionary } from '../../../src/domain/menu/dictionary';
 import { normalizeText } from '../../../src/domain/menu/normalizeText';
+import { checkDictionary } from './checkDictionary';
 import { createPinyinGenerator } from './createPinyinGenerator';
 import { generateCharacterVariants } from './generateCharacterVariants';
 import { listProperNouns } from './listProperNouns';
@@ -22,5 +24,6 @@ export function buildDictionary(contentDirectory: string): Dictionary {
     priceWords: tables.priceWords,
     properNouns: listProperNouns(tables),
   };
+  checkDictionary(tables, buildMenuIndex(dictionary));
   return dictionary;
 }

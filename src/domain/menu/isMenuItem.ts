@@ -1,7 +1,7 @@
 import { countIdeographs } from './countIdeographs';
 import type { Ingredient } from './dictionary';
 import type { NameAnalysis } from './name/analyzeName';
-import { isFood } from './name/segment';
+import { affectsRecipe, isFood, type Segment } from './name/segment';
 
 const LATIN_WORD = /[a-z]{4}/;
 
@@ -14,14 +14,19 @@ export function isMenuItem({ item, segments }: NameAnalysis, hasPrice: boolean):
   if (hasPrice) {
     return ideographCount >= 2 || LATIN_WORD.test(item.normalizedName) || segments.some(isFood);
   }
-  const isHeading =
-    (segments.some(isFood) ? segments.slice(-1) : segments).some(({ kind }) => kind === 'heading') ||
-    segments.every(({ kind }) => kind === 'marketing' || kind === 'portion' || kind === 'quantity');
   // Recognisers read ornaments as a character or two of general meaning, such as 人人.
   const mayBeFood = segments.some(segment => isFood(segment) || segment.kind === 'unknown');
-  return !isHeading && ideographCount >= (mayBeFood ? 2 : 3);
+  return !isHeading(segments) && ideographCount >= (mayBeFood ? 2 : 3);
 }
 
 function causesWarning({ contains, mayContain }: Ingredient): boolean {
   return contains.length > 0 || mayContain.length > 0;
+}
+
+function isHeading(segments: Segment[]): boolean {
+  // With a food in it, only the likes of 饮料|系列 are headings, not a dish with a note about delivery.
+  if (segments.some(isFood)) {
+    return segments.length === 2 && segments[1]?.kind === 'heading' && segments[1].start > 0;
+  }
+  return segments.some(({ kind }) => kind === 'heading') || !segments.some(affectsRecipe);
 }

@@ -6,8 +6,9 @@ import { splitPhrases } from '../name/splitPhrases';
 
 const SEPARATOR = /[\s,、;|]/;
 const LIST_PUNCTUATION = /[,、;]/;
-// A letter-spaced run, or text up to a separator that is outside brackets.
-const CHUNK = /(?:[\u3400-\u9fff] )+[\u3400-\u9fff](?![\u3400-\u9fff])|(?:\([^()]{0,60}\)|[^\s,、;|])+/g;
+// Text up to a separator that is neither letter spacing nor inside brackets.
+const CHUNK =
+  /(?:(?:[\u3400-\u9fff] )+[\u3400-\u9fff](?![\u3400-\u9fff])|[\u3400-\u9fff]+|\([^()]{0,60}\)|[^\s,、;|])+/g;
 const MIN_UNLISTED_NAME_LENGTH = 3;
 
 /**

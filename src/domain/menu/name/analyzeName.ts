@@ -1,4 +1,5 @@
 import type { MenuIndex } from '../buildMenuIndex';
+import { countIdeographs } from '../countIdeographs';
 import type { Dish } from '../dictionary';
 import { getIngredients } from '../getIngredients';
 import type { MatchType, MenuItem, MenuWord } from '../menuItem';
@@ -81,7 +82,7 @@ function isNumbering({ kind, zh }: Segment): boolean {
 /** 金针菇 肥牛 reads as one dish, but may be two, so it has the ingredients of all three. */
 function readSpacedDishes(text: string, menuIndex: MenuIndex): Reading[] {
   const parts = text.split(/\s+/);
-  return parts.length > 1 && parts.some(part => part.length > 1)
+  return parts.length > 1 && parts.some(part => countIdeographs(part) > 1)
     ? parts.filter(part => menuIndex.dishesByName.has(part)).map(part => readPhrase(part, menuIndex))
     : [];
 }

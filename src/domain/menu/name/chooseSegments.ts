@@ -1,7 +1,9 @@
 import type { Segment } from './segment';
 
 // The cheapest reading has few words, prefers a long dish name, and avoids lone characters: 红烧|肉丸, not 红烧肉|丸.
-const COSTS = { longDish: 5, word: 10, character: 14, unknownCharacter: 30 };
+const COSTS = { longDish: 5, word: 10, affix: 13, character: 14, unknownCharacter: 30 };
+// Kinds that often stand as one character: 烧|白菜, not 烧白|菜.
+const AFFIX_KINDS: Segment['kind'][] = ['method', 'modifier', 'cut', 'form', 'connector'];
 const MIN_LONG_DISH_LENGTH = 4;
 const FIRST_NON_LATIN_CHARACTER = '\u0250';
 
@@ -32,9 +34,9 @@ export function chooseSegments(text: string, candidates: readonly Segment[]): Se
   return segments;
 }
 
-function getCost({ zh, dish }: Segment): number {
+function getCost({ kind, zh, dish }: Segment): number {
   if (zh.length === 1) {
-    return COSTS.character;
+    return AFFIX_KINDS.includes(kind) ? COSTS.affix : COSTS.character;
   }
   return dish && zh.length >= MIN_LONG_DISH_LENGTH ? COSTS.longDish : COSTS.word;
 }

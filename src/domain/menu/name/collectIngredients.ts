@@ -59,10 +59,10 @@ function getReplacedTags(
     case 'omission':
       return segment.kind === 'protein' || segment.kind === 'food' ? FOOD_TAGS : null;
     case 'protein': {
-      // Another meat takes the place of the pork that a form has by default: 牛肉|馄饨.
-      const isOtherMeat =
-        segment.kind === 'form' && previous.term?.ingredientIds.some(id => hasAnyTag(id, ['beef', 'meat'], menuIndex));
-      return isOtherMeat ? ['pork'] : null;
+      // Another meat takes the place of pork that is only a default (牛肉|馄饨), or whose 肉 it shares (牛|肉夹馍).
+      const isOtherMeat = previous.term?.ingredientIds.some(id => hasAnyTag(id, ['beef', 'meat'], menuIndex));
+      const sharesCharacter = menuIndex.termsByName.get(previous.zh + segment.zh.charAt(0)) === previous.term;
+      return isOtherMeat && (segment.kind === 'form' || sharesCharacter) ? ['pork'] : null;
     }
     default:
       return null;

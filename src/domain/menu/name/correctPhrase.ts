@@ -50,7 +50,8 @@ function inferCharacter(
   segments: Segment[],
   menuIndex: MenuIndex,
 ): string | null {
-  if (!hasNoFoodMeaning(suspect)) {
+  // A known word is more often a restaurant's own name for a dish than a misreading: 泉水羊肉.
+  if (suspect.kind !== 'unknown' && suspect.kind !== 'latin') {
     return null;
   }
   const nameSegments = segments.filter(segment => segment === suspect || (affectsRecipe(segment) && !isLatin(segment)));
@@ -64,10 +65,6 @@ function inferCharacter(
   const names = (menuIndex.dishNamesByAffix.get(affix) ?? []).filter(
     name => name.length === prefix.length + 1 + suffix.length && name.startsWith(prefix) && name.endsWith(suffix),
   );
-  const character = names[0]?.charAt(prefix.length);
-  if (!character || new Set(names.map(name => menuIndex.dishesByName.get(name))).size > 1) {
-    return null;
-  }
-  // A real word is not replaced by an animal: 清蒸江鱼 is a river fish, not a misread 清蒸鲈鱼.
-  return suspect.term && menuIndex.termsByName.get(character)?.kind === 'protein' ? null : character;
+  const dishCount = new Set(names.map(name => menuIndex.dishesByName.get(name))).size;
+  return dishCount === 1 ? (names[0]?.charAt(prefix.length) ?? null) : null;
 }
