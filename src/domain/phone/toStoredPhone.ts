@@ -1,0 +1,25 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { parseMainlandNumber } from './parseMainlandNumber';
+
+/** Reduces one written number to digits, +, space and -, and keeps the writer's grouping. */
+export function toStoredPhone(writtenNumber: string): string {
+  const phone = writtenNumber
+    .replace(/[ ().]+/g, ' ')
+    .replace(/ ?-[ -]*/g, '-')
+    .replace('+ ', '+')
+    .trim();
+  const lacksPlus = phone.startsWith('86') && parseMainlandNumber(phone) !== null;
+  return removeTrunkPrefix(lacksPlus ? `+${phone}` : phone);
+}
+
+/** The 0 of +44 (0)20 must not be dialled, but the 0 of Italy's +39 06 must. */
+function removeTrunkPrefix(phone: string): string {
+  const parsedNumber = /^(?:\+|00 ?)\d{1,3}[ -]?0/.test(phone)
+    ? parsePhoneNumberFromString(phone.replace(/^00/, '+'))
+    : undefined;
+  if (parsedNumber === undefined || parsedNumber.nationalNumber.startsWith('0')) {
+    return phone;
+  }
+  const prefix = new RegExp(`^((?:\\+|00 ?)${parsedNumber.countryCallingCode}[ -]?)0[ -]?`);
+  return phone.replace(prefix, '$1');
+}
