@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { phraseSchema, type Phrase } from '../../src/domain/cards/phrase';
 import { ANSWER_SETS } from '../../src/domain/cards/answerSets';
+import { phraseSchema, type Phrase } from '../../src/domain/cards/phrase';
 import { assertUnique } from './assertUnique';
 import { ContentError } from './ContentError';
 import { optionalCellSchema, readTable, type Located } from './readTable';
