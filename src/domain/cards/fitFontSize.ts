@@ -58,13 +58,14 @@ function measureHeight(paragraphs: readonly Paragraph[], baseSize: number, boxWi
 function countLines(words: readonly MeasuredWord[], lineWidth: number): number {
   let lineCount = 1;
   let usedWidth = 0;
-  for (const { width, trailingSpaceWidth, parts } of words) {
+  for (const { width, trailingSpaceWidth, isBreakable } of words) {
     if (usedWidth > 0 && usedWidth + width > lineWidth) {
       lineCount += 1;
       usedWidth = 0;
     }
     if (width > lineWidth) {
-      lineCount += parts ? countLines(parts, lineWidth) - 1 : Infinity;
+      // Engines differ on where they break a URL, but two consecutive lines always hold more than `lineWidth`.
+      lineCount += isBreakable ? 2 * Math.floor(width / lineWidth) + 1 : Infinity;
     }
     usedWidth += width + trailingSpaceWidth;
   }

@@ -4,8 +4,8 @@ export interface MeasuredWord {
   width: number;
   /** In em. Spaces may hang past the end of a line. */
   trailingSpaceWidth: number;
-  /** Set for a word that is too long to keep whole, such as a URL: the pieces in which it wraps. */
-  parts: MeasuredWord[] | null;
+  /** True for a word that is too long to keep whole, such as a URL. */
+  isBreakable: boolean;
 }
 
 const MAX_UNBROKEN_LENGTH = 24;
@@ -43,23 +43,14 @@ const CHARACTER_WIDTHS = [
 
 /** Splits `line`, which has no newline, at its line-break opportunities. */
 export function measureWords(line: string): MeasuredWord[] {
-  return line.split(BREAK_OPPORTUNITY).map(text => measureWord(text, text.length > MAX_UNBROKEN_LENGTH));
-}
-
-function measureWord(text: string, isBreakable: boolean): MeasuredWord {
-  const word = text.replace(/ +$/, '');
-  const characters = Array.from(word);
-  return {
-    width: characters.reduce((width, character) => width + getCharacterWidth(character), 0),
-    trailingSpaceWidth: (text.length - word.length) * SPACE_WIDTH,
-    parts: isBreakable && characters.length > 1 ? splitLongWord(word).map(part => measureWord(part, true)) : null,
-  };
-}
-
-/** An engine breaks after punctuation where it can, which takes more lines than breaking at any character. */
-function splitLongWord(word: string): string[] {
-  const pieces = word.split(/(?<=[^0-9A-Za-z._=&:@#~])/u);
-  return pieces.length > 1 ? pieces : Array.from(word);
+  return line.split(BREAK_OPPORTUNITY).map(text => {
+    const word = text.replace(/ +$/, '');
+    return {
+      width: Array.from(word).reduce((width, character) => width + getCharacterWidth(character), 0),
+      trailingSpaceWidth: (text.length - word.length) * SPACE_WIDTH,
+      isBreakable: word.length > MAX_UNBROKEN_LENGTH,
+    };
+  });
 }
 
 function getCharacterWidth(character: string): number {
