@@ -57,7 +57,7 @@ export const FOOD_NAMES = {
   猪油: 'lard',
   火腿: 'ham',
   猪骨汤: 'pork stock',
-  含酒的食物: 'food made with alcohol',
+  含酒食物: 'food made with alcohol',
   酒: 'alcohol',
   料酒: 'cooking wine',
   酒酿: 'fermented rice',

@@ -61,7 +61,7 @@ const WORDINGS: Record<AllergenId | DietId, RestrictionWording> = {
   },
   sesame: { isAllergy: true, names: ['芝麻'], foods: ['芝麻', '香油', '芝麻酱'], mainHiddenSource: '香油' },
   pork: { isAllergy: false, names: ['猪肉'], foods: ['猪肉', '猪油', '火腿', '猪骨汤'], mainHiddenSource: '猪油' },
-  alcohol: { isAllergy: false, names: ['含酒的食物'], foods: ['酒', '料酒', '啤酒', '酒酿'], mainHiddenSource: '料酒' },
+  alcohol: { isAllergy: false, names: ['含酒食物'], foods: ['酒', '料酒', '啤酒', '酒酿'], mainHiddenSource: '料酒' },
   vegetarian: {
     isAllergy: false,
     names: ['肉类', '鱼', '海鲜'],
