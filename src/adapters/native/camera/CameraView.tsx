@@ -39,7 +39,7 @@ export function CameraView({ ref, mode, isTorchOn, onQrCodeRead, onError }: Came
         allowedBarcodeTypes={CODE_FORMATS}
         scanThrottleDelay={QR_READ_INTERVAL_MILLISECONDS}
         // On Android the value is null for a binary payload, although its type is string.
-        onReadCode={event => onQrCodeRead(event.nativeEvent.codeStringValue ?? '')}
+        onReadCode={event => onQrCodeRead?.(event.nativeEvent.codeStringValue ?? '')}
         onError={() => onError()}
       />
     </Suspense>
