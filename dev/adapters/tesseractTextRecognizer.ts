@@ -1,7 +1,7 @@
 import languageUrl from '@tesseract.js-data/chi_sim/4.0.0_best_int/chi_sim.traineddata.gz?url';
 import { createWorker, OEM, PSM, type Line, type Worker } from 'tesseract.js';
 import workerUrl from 'tesseract.js/dist/worker.min.js?url';
-import coreUrl from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
+import coreUrl from 'tesseract.js-core/tesseract-core-simd.wasm.js?url';
 import type { RecognizedLine } from '../../src/domain/menu/recognizedPage';
 import type { TextRecognizer } from '../../src/services/TextRecognizer';
 

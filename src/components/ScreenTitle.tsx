@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { spacing } from '../theme/spacing';
 import { Column } from './Column';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ interface ScreenTitleProps {
 
 export function ScreenTitle({ title, subtitle, accessory }: ScreenTitleProps) {
   return (
-    <Row>
+    <Row style={{ paddingVertical: spacing.xs }}>
       <Column flex={1} gap="xs">
         <Text role="heading" variant="title">
           {title}

@@ -31,6 +31,8 @@ export function ScrollContent({ children, refreshControl }: ScrollContentProps) 
         viewportHeightRef.current = event.nativeEvent.layout.height;
         revealFocusedField();
       }}
+      // Lets a hardware keyboard scroll content that has no control.
+      tabIndex={0}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -12,6 +12,8 @@ import { TopBar } from '../TopBar';
 interface FormScreenProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel?: string;
+  /** Takes the place of the save button until something is changed. */
+  pristineFooter?: ReactNode;
   /** Receives the validated values. The screen closes when it resolves, and keeps the input when it rejects. */
   onSave: (values: Output) => Promise<unknown>;
   /** Adds a delete button with a confirm step. */
@@ -21,7 +23,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 
 /** A screen that edits one record, and asks before unsaved changes are lost. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
-  const { form, saveLabel = 'Save', onSave, deletion, children } = props;
+  const { form, saveLabel = 'Save', pristineFooter, onSave, deletion, children } = props;
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
@@ -47,13 +49,14 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
     setIsFinished(true);
   });
 
+  const saveButton = <Button label={saveLabel} onPress={saveRecord} isDisabled={isFinished} />;
   const deleteButton = deletion && (
     <IconButton icon={Trash} label="Delete" tone="danger" onPress={() => setIsConfirmingDelete(true)} />
   );
   return (
     <Screen
       topBar={<TopBar actions={deleteButton} />}
-      footer={<Button label={saveLabel} onPress={saveRecord} isDisabled={isFinished} />}
+      footer={pristineFooter && !isDirty ? pristineFooter : saveButton}
     >
       {children}
       {deletion && isConfirmingDelete && (

@@ -3,12 +3,13 @@ import { observer } from 'mobx-react-lite';
 import { useForm } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { ChineseText } from '../../components/ChineseText';
-import { ChoiceRow } from '../../components/ChoiceRow';
+import { Button } from '../../components/Button';
+import Check from 'lucide-react-native/icons/check';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { RowGroup } from '../../components/RowGroup';
+import { Tag } from '../../components/Tag';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Text } from '../../components/Text';
 import { checklistNotesSchema } from '../../domain/checklist/checklist';
@@ -28,12 +29,12 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
     defaultValues: { notes: checklistStore.getNotes(item.id) },
   });
   return (
-    <FormScreen form={form} saveLabel="Save notes" onSave={({ notes }) => checklistStore.saveNotes(item.id, notes)}>
+    <FormScreen form={form} saveLabel="Save notes" pristineFooter={<Button label={isDone ? 'Mark as not done' : 'Mark as done'} tone={isDone ? 'primary' : 'primaryFill'} onPress={toggleItem} />} onSave={({ notes }) => checklistStore.saveNotes(item.id, notes)}>
       <Column gap="xs">
         <ScreenTitle title={item.titleEn} />
         <ChineseText color="textSecondary">{item.titleZh}</ChineseText>
       </Column>
-      {!isDone && <ChecklistTags item={item} />}
+      {isDone ? <Column align="flex-start"><Tag icon={Check} label="Done" tone="primary" /></Column> : <ChecklistTags item={item} />}
       <Card>
         <Paragraph title="What to do" text={item.instruction} />
         <Divider />
@@ -42,9 +43,6 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
         <Paragraph title="The usual mistake" text={item.mistake} />
       </Card>
       {item.feature && <FeatureLink feature={item.feature} />}
-      <RowGroup>
-        <ChoiceRow role="checkbox" title="I have done this" isChecked={isDone} onPress={toggleItem} />
-      </RowGroup>
       <TextField control={form.control} name="notes" label="Notes" placeholder="A reference number, a reminder…" multiline />
     </FormScreen>
   );
