@@ -1,11 +1,13 @@
 import type { MenuIndex } from '../menu/buildMenuIndex';
 import type { Dish } from '../menu/dictionary';
 import { buildEnglishIndex, type EnglishIndex } from './buildEnglishIndex';
-import { buildNameLists, type NameLists } from './buildNameLists';
+import { buildChineseNames, buildPinyinNames, type NameList } from './nameLists';
 
-export interface DishSearchIndex extends EnglishIndex, NameLists {
+export interface DishSearchIndex extends EnglishIndex {
   /** Best known first. The other fields refer to a dish by its index in this array. */
   dishes: readonly Dish[];
+  chineseNames: readonly NameList[];
+  pinyinNames: readonly NameList[];
   simplifiedByVariant: MenuIndex['simplifiedByVariant'];
 }
 
@@ -13,9 +15,14 @@ export function buildDishSearchIndex(menuIndex: MenuIndex, popularDishIds: reado
   const { dishesById, dishesByName, simplifiedByVariant } = menuIndex;
   const popularDishes = popularDishIds.flatMap(dishId => dishesById.get(dishId) ?? []);
   // The more widely a dish is served, the more names menus have for it.
-  const dishesByAliasCount = [...dishesById.values()].sort(
-    (first, second) => second.aliases.length - first.aliases.length,
-  );
-  const dishes = [...new Set(popularDishes.concat(dishesByAliasCount))];
-  return { dishes, simplifiedByVariant, ...buildEnglishIndex(dishes), ...buildNameLists(dishes, dishesByName) };
+  const dishesByAliasCount: Dish[][] = [];
+  dishesById.forEach(dish => (dishesByAliasCount[dish.aliases.length] ??= []).push(dish));
+  const dishes = [...new Set(popularDishes.concat(...Object.values(dishesByAliasCount).reverse()))];
+  return {
+    ...buildEnglishIndex(dishes),
+    dishes,
+    chineseNames: buildChineseNames(dishes, dishesByName),
+    pinyinNames: buildPinyinNames(dishes, popularDishes.length),
+    simplifiedByVariant,
+  };
 }

@@ -1,15 +1,20 @@
 import type { Course, Dish } from '../menu/dictionary';
 import { ENGLISH_SYNONYMS } from './englishSynonyms';
-import { isStopWord, splitWords } from './splitWords';
+import type { Matches } from './matches';
+import { splitWords } from './splitWords';
 
 export interface EnglishIndex {
+  /** Every dish at rank 0, for the first word of a query to narrow. */
+  allMatches: Matches;
   dishIndexesByNameWord: ReadonlyMap<string, readonly number[]>;
-  /** The cuisine and the course count as part of the description. */
-  dishIndexesByDescriptionWord: ReadonlyMap<string, readonly number[]>;
-  nameWordCounts: Uint8Array;
+  /** A category is a cuisine or a course. */
+  dishIndexesByCategoryWord: ReadonlyMap<string, readonly number[]>;
+  /** Lower case. They are scanned, because indexing their words would double the time to build the index. */
+  descriptions: readonly string[];
+  nameWordCounts: readonly number[];
   /** A key of two words has no space, so "bok choy" and "bokchoy" share it. */
   phrasesBySynonym: ReadonlyMap<string, readonly string[]>;
-  /** Every word of the dishes and the synonyms. */
+  /** Every word of the names, categories and synonyms. */
   vocabulary: ReadonlySet<string>;
 }
 
@@ -17,54 +22,52 @@ export interface EnglishIndex {
 const MIXED_COURSES: readonly Course[] = ['tea_coffee', 'tofu_egg'];
 
 export function buildEnglishIndex(dishes: readonly Dish[]): EnglishIndex {
-  const dishIndexesByNameWord = indexWords(dishes.map(dish => dish.en));
-  const dishIndexesByDescriptionWord = indexWords(
-    dishes.map(dish => `${dish.description} ${dish.cuisine} ${MIXED_COURSES.includes(dish.course) ? '' : dish.course}`),
+  const names = indexWords(dishes, dish => dish.en.toLowerCase().replaceAll('-', ' ').split(' '));
+  const categories = indexWords(dishes, ({ cuisine, course }) =>
+    MIXED_COURSES.includes(course) ? [cuisine] : [cuisine, course],
   );
-  const nameWordCounts = new Uint8Array(dishes.length);
-  dishIndexesByNameWord.forEach(dishIndexes => {
-    dishIndexes.forEach(dishIndex => {
-      nameWordCounts[dishIndex] = (nameWordCounts[dishIndex] ?? 0) + 1;
-    });
-  });
   const phrasesBySynonym = new Map(
     Object.entries(ENGLISH_SYNONYMS).map(([synonym, phrases]) => [synonym.replace(' ', ''), phrases]),
   );
-  const vocabulary = new Set([
-    ...dishIndexesByNameWord.keys(),
-    ...dishIndexesByDescriptionWord.keys(),
-    ...phrasesBySynonym.keys(),
-    ...Object.keys(ENGLISH_SYNONYMS).flatMap(synonym => synonym.split(' ')),
-  ]);
+  const allMatches = new Map<number, number>();
+  dishes.forEach((_dish, dishIndex) => allMatches.set(dishIndex, 0));
   return {
-    dishIndexesByNameWord,
-    dishIndexesByDescriptionWord,
-    nameWordCounts,
+    allMatches,
+    dishIndexesByNameWord: names.dishIndexesByWord,
+    dishIndexesByCategoryWord: categories.dishIndexesByWord,
+    descriptions: dishes.map(dish => dish.description.toLowerCase()),
+    nameWordCounts: names.wordCounts,
     phrasesBySynonym,
-    vocabulary,
+    vocabulary: new Set([
+      ...names.dishIndexesByWord.keys(),
+      ...categories.dishIndexesByWord.keys(),
+      ...phrasesBySynonym.keys(),
+      ...Object.keys(ENGLISH_SYNONYMS).flatMap(synonym => synonym.split(' ')),
+    ]),
   };
 }
 
-function indexWords(texts: readonly string[]): Map<string, number[]> {
-  const textIndexesByToken = new Map<string, number[]>();
-  texts.forEach((text, textIndex) => {
-    text.split(' ').forEach(token => {
-      const textIndexes = textIndexesByToken.get(token);
-      if (textIndexes) {
-        textIndexes.push(textIndex);
-      } else {
-        textIndexesByToken.set(token, [textIndex]);
-      }
+function indexWords(dishes: readonly Dish[], getTokens: (dish: Dish) => readonly string[]) {
+  const dishIndexesByWord = new Map<string, number[]>();
+  // `splitWords` is the slow step, so it runs once for each distinct token.
+  const postingListsByToken = new Map<string, number[][]>();
+
+  function addToken(token: string): number[][] {
+    const postingLists = splitWords(token).map(word => {
+      const dishIndexes = dishIndexesByWord.get(word) ?? [];
+      dishIndexesByWord.set(word, dishIndexes);
+      return dishIndexes;
     });
-  });
-  // Normalising is the slow step, so it runs once for each distinct token.
-  const textIndexesByWord = new Map<string, number[]>();
-  textIndexesByToken.forEach((textIndexes, token) => {
-    splitWords(token).forEach(word => {
-      if (!isStopWord(word)) {
-        textIndexesByWord.set(word, textIndexesByWord.get(word)?.concat(textIndexes) ?? textIndexes);
-      }
-    });
-  });
-  return textIndexesByWord;
+    postingListsByToken.set(token, postingLists);
+    return postingLists;
+  }
+
+  const wordCounts = dishes.map((dish, dishIndex) =>
+    getTokens(dish).reduce((wordCount, token) => {
+      const postingLists = postingListsByToken.get(token) ?? addToken(token);
+      postingLists.forEach(dishIndexes => dishIndexes.push(dishIndex));
+      return wordCount + postingLists.length;
+    }, 0),
+  );
+  return { dishIndexesByWord, wordCounts };
 }

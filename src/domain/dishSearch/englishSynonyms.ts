@@ -13,7 +13,6 @@ export const ENGLISH_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   'green onion': ['spring onion'],
   'snow pea': ['mangetout'],
   ground: ['minced'],
-  mince: ['minced'],
   chips: ['fries'],
   'french fries': ['薯条'],
   cookie: ['biscuit'],
@@ -38,14 +37,10 @@ export const ENGLISH_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   flavored: ['flavoured'],
   savory: ['savoury'],
   filet: ['fillet'],
-  barbeque: ['barbecue', 'barbecued', 'grill'],
-  bbq: ['barbecue', 'barbecued', 'grill'],
+  barbeque: ['barbecue', 'skewer'],
+  bbq: ['barbecue', 'skewer'],
 
   // Other words for the same food or method
-  barbecue: ['barbecued'],
-  barbecued: ['barbecue'],
-  roast: ['roasted'],
-  roasted: ['roast'],
   'stir fry': ['stir fried'],
   'bean curd': ['tofu'],
   soy: ['soya'],
@@ -76,6 +71,9 @@ export const ENGLISH_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   uyghur: ['xinjiang'],
   'white rice': ['白米饭'],
   'plain rice': ['白米饭'],
+  'hot water': ['白开水'],
+  iced: ['冰'],
+  vegetarian: ['素'],
 
   // Compounds that the dictionary writes as two words
   hotpot: ['hot pot'],

@@ -2,9 +2,11 @@ import { startsWithOneTypo } from './startsWithOneTypo';
 
 export interface QueryWord {
   text: string;
-  /** The vocabulary words that `text` stands for, in the singular and the plural. */
+  /** The last word of a query may be unfinished. */
+  isPrefix: boolean;
+  /** The vocabulary words that `text` stands for. */
   spellings: readonly string[];
-  /** The vocabulary words that `text` may become. Only the last word of a query has any. */
+  /** The vocabulary words that an unfinished `text` may become. */
   completions: readonly string[];
 }
 
@@ -12,12 +14,25 @@ export interface QueryWord {
 const MIN_CORRECTED_WORD_LENGTH = 3;
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
 
-export function expandWords(words: readonly string[], vocabulary: ReadonlySet<string>): QueryWord[] {
-  return words.map((text, wordIndex) => ({
+// Plurals and participles, in both directions. A stem has three letters, which keeps "fries" apart from "fry".
+const INFLECTION_RULES: readonly [RegExp, string][] = [
+  [/(..[^s])$/, '$1s'],
+  [/(..[^s])s$/, '$1'],
+  [/(..[hiosx])$/, '$1es'],
+  [/(..[hiosx])es$/, '$1'],
+  [/(...)y$/, '$1ies'],
+  [/(...)ies$/, '$1y'],
+  [/(..[^e])e?$/, '$1ed'],
+  [/(...)ed$/, '$1'],
+];
+
+export function createQueryWord(text: string, isPrefix: boolean, vocabulary: ReadonlySet<string>): QueryWord {
+  return {
     text,
-    spellings: listInflections(text, vocabulary),
-    completions: wordIndex === words.length - 1 ? [...vocabulary].filter(word => word.startsWith(text)) : [],
-  }));
+    isPrefix,
+    spellings: listInflections(text).filter(word => vocabulary.has(word)),
+    completions: isPrefix ? [...vocabulary].filter(word => word.startsWith(text)) : [],
+  };
 }
 
 export function isUnknownWord({ spellings, completions }: QueryWord): boolean {
@@ -25,31 +40,27 @@ export function isUnknownWord({ spellings, completions }: QueryWord): boolean {
 }
 
 /** Returns `queryWord` with every vocabulary word that is at most one typo away. */
-export function correctWord({ text }: QueryWord, isLastWord: boolean, vocabulary: ReadonlySet<string>): QueryWord {
-  const wholeWord = `${text}\n`;
+export function correctWord(queryWord: QueryWord, vocabulary: ReadonlySet<string>): QueryWord {
+  const { text, isPrefix, completions } = queryWord;
+  if (text.length < MIN_CORRECTED_WORD_LENGTH) {
+    return queryWord;
+  }
+  // One typo leaves one of the first two letters among the first two, which rules out most words cheaply.
+  const [firstLetter, secondLetter] = text;
   const candidates = [...vocabulary].filter(
-    // One typo leaves one of the first two letters among the first two.
     word =>
-      (word[0] === text[0] || word[1] === text[1] || word[0] === text[1] || word[1] === text[0]) &&
+      (word[0] === firstLetter || word[0] === secondLetter || word[1] === firstLetter || word[1] === secondLetter) &&
       startsWithOneTypo(word, text),
   );
-  const corrections =
-    text.length < MIN_CORRECTED_WORD_LENGTH
-      ? [text]
-      : candidates.filter(word => startsWithOneTypo(`${word}\n`, wholeWord));
+  const corrections = candidates.filter(word => startsWithOneTypo(`${word}\n`, `${text}\n`));
   return {
-    text,
-    spellings: [...new Set(corrections.flatMap(word => listInflections(word, vocabulary)))],
-    completions: isLastWord && text.length >= MIN_CORRECTED_PREFIX_LENGTH ? candidates : [],
+    ...queryWord,
+    spellings: [...new Set([text, ...corrections].flatMap(listInflections))].filter(word => vocabulary.has(word)),
+    completions: isPrefix && text.length >= MIN_CORRECTED_PREFIX_LENGTH ? candidates : completions,
   };
 }
 
-export function listInflections(word: string, vocabulary: ReadonlySet<string>): string[] {
-  // The three letters before "ies" and "y" keep "fries" apart from "fry".
-  const inflections = word.endsWith('s')
-    ? [word.replace(/(..[^s])s$/, '$1'), word.replace(/(..[hiosx])es$/, '$1'), word.replace(/(...)ies$/, '$1y')]
-    : [word.replace(/(...)$/, '$1s'), word.replace(/(...)y$/, '$1ies')];
-  return [...new Set([word, word.replace(/(..[hiosx])$/, '$1es'), ...inflections])].filter(inflection =>
-    vocabulary.has(inflection),
-  );
+/** Includes `word` itself, and forms that are not English. */
+export function listInflections(word: string): string[] {
+  return [...new Set([word, ...INFLECTION_RULES.map(([pattern, replacement]) => word.replace(pattern, replacement))])];
 }
