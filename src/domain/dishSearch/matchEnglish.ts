@@ -1,6 +1,6 @@
 import { countIdeographs } from '../menu/countIdeographs';
 import type { DishSearchIndex } from './buildDishSearchIndex';
-import { intersectMatches, NO_MATCHES, RANKS, unionMatches, type Matches } from './matches';
+import { addRank, intersectMatches, NO_MATCHES, RANKS, unionMatches, type Matches } from './matches';
 import { matchNames } from './matchNames';
 import { createQueryWord, isUnknownWord, listInflections, type QueryWord } from './queryWords';
 import { isStopWordPrefix } from './splitWords';
@@ -24,14 +24,14 @@ export function matchEnglish(searchIndex: DishSearchIndex, words: readonly Query
     matchesBeforePreviousWord = matches;
     matches = unionMatches(narrowBySynonyms(searchIndex, matches, word), compoundMatches);
     // "pork wi" keeps the results of "pork" on its way to "pork with".
-    if (matches.size === 0 && previousWord && isStopWordPrefix(word.text)) {
-      matches = matchesBeforePreviousWord;
+    if (previousWord && word.isPrefix && isStopWordPrefix(word.text)) {
+      matches = unionMatches(matches, addRank(matchesBeforePreviousWord, RANKS.fragment));
     }
   });
 
   const wholeNameMatches = new Map<number, number>();
   matches.forEach((rank, dishIndex) => {
-    if (searchIndex.nameWordCounts[dishIndex] === words.length && rank === words.length * RANKS.wholeWord) {
+    if (rank === searchIndex.nameWordCounts[dishIndex]) {
       wholeNameMatches.set(dishIndex, RANKS.wholeName);
     }
   });

@@ -17,7 +17,7 @@ export function matchNames(nameLists: readonly NameList[], query: string): Match
     if (text.includes(wholeName)) {
       matches.set(dishIndex, RANKS.wholeName);
     } else if (isInsideSyllable(syllableText, start + query.length)) {
-      matches.set(dishIndex, RANKS.partOfSyllable);
+      matches.set(dishIndex, RANKS.fragment);
     } else {
       matches.set(dishIndex, start < text.indexOf('\n', 1) ? RANKS.partOfName : RANKS.partOfAlias);
     }
@@ -38,7 +38,7 @@ export function matchNamesWithTypo(nameLists: readonly NameList[], query: string
     for (let start = text.indexOf(anchor) + 1; start > 0; start = text.indexOf(anchor, start) + 1) {
       if (startsWithOneTypo(text, query, start) && matches.get(dishIndex) !== RANKS.wholeWord) {
         // Not `wholeName`, which would list the obscure "chiren" above chicken for "chiken".
-        matches.set(dishIndex, startsWithOneTypo(text, wholeName, start) ? RANKS.wholeWord : RANKS.partOfSyllable);
+        matches.set(dishIndex, startsWithOneTypo(text, wholeName, start) ? RANKS.wholeWord : RANKS.fragment);
       }
     }
   });

@@ -1,8 +1,16 @@
-/** A lower rank is listed first. The ranks of a query's words add up. */
-export const RANKS = { wholeName: 0, wholeWord: 1, partOfName: 2, partOfAlias: 3, description: 4, partOfSyllable: 5 };
+/**
+ * A lower rank is listed first. The ranks of a query's words add up, so a sum below `partOfName` is the number of
+ * whole words matched.
+ */
+export const RANKS = { wholeName: 0, wholeWord: 1, partOfName: 20, partOfAlias: 30, description: 40, fragment: 50 };
 
 /** The rank of each matching dish, keyed by its index in `DishSearchIndex.dishes`. */
 export type Matches = ReadonlyMap<number, number>;
+
+export interface MatchResult {
+  matches: Matches;
+  isApproximate: boolean;
+}
 
 export const NO_MATCHES: Matches = new Map();
 
@@ -28,4 +36,10 @@ export function intersectMatches(first: Matches, second: Matches): Matches {
     }
   });
   return intersection;
+}
+
+export function addRank(matches: Matches, addedRank: number): Matches {
+  const rerankedMatches = new Map<number, number>();
+  matches.forEach((rank, dishIndex) => rerankedMatches.set(dishIndex, rank + addedRank));
+  return rerankedMatches;
 }
