@@ -37,8 +37,8 @@ export const ENGLISH_SYNONYMS: Readonly<Record<string, readonly string[]>> = {
   flavored: ['flavoured'],
   savory: ['savoury'],
   filet: ['fillet'],
-  barbeque: ['barbecue', 'skewer'],
-  bbq: ['barbecue', 'skewer'],
+  barbeque: ['barbecue'],
+  bbq: ['barbecue'],
 
   // Other words for the same food or method
   'stir fry': ['stir fried'],
