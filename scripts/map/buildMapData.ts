@@ -1,8 +1,9 @@
 import { expandBox, type Box } from '../../src/domain/map/geometry';
 import type { MapData, MapTile } from '../../src/domain/map/mapData';
 import { projectBounds, UNITS_PER_DEGREE, WORLD_BOUNDS } from '../../src/domain/map/projection';
-import { formatClippedPath } from './formatClippedPath';
-import { generalizeLines } from './generalizeLines';
+import { clipMapLines } from './clipMapLines';
+import { formatPath } from './formatPath';
+import { generalizeMapLines } from './generalizeMapLines';
 import { readNaturalEarth, type MapLines } from './readNaturalEarth';
 
 /** All in map units. */
@@ -19,7 +20,7 @@ const COARSE_LEVEL: DetailLevel = {
   pointSpacing: 0.22 * UNITS_PER_DEGREE,
 };
 const FINE_LEVEL: DetailLevel = {
-  bounds: projectBounds({ west: 57, south: 0, east: 152, north: 65 }),
+  bounds: projectBounds({ west: 52, south: 0, east: 155, north: 65 }),
   tileSize: 8 * UNITS_PER_DEGREE,
   pointSpacing: 0.045 * UNITS_PER_DEGREE,
 };
@@ -29,32 +30,24 @@ const TILE_OVERLAP = 4;
 export function buildMapData(): MapData {
   const lines = readNaturalEarth();
   return {
-    overviewLand: formatClippedPath(generalizeLines(lines.land, OVERVIEW_POINT_SPACING), 'Polygon', WORLD_BOUNDS),
+    overviewLand: formatPath(clipMapLines(generalizeMapLines(lines, OVERVIEW_POINT_SPACING), WORLD_BOUNDS).land),
     coarseTiles: buildTiles(lines, COARSE_LEVEL),
     fineTiles: buildTiles(lines, FINE_LEVEL),
   };
 }
 
-function buildTiles(lines: MapLines, level: DetailLevel): MapTile[] {
-  const land = generalizeLines(lines.land, level.pointSpacing);
-  const lakes = generalizeLines(lines.lakes, level.pointSpacing);
-  const rivers = generalizeLines(lines.rivers, level.pointSpacing);
-  return listTileBounds(level)
-    .map(bounds => ({
-      bounds,
-      land: formatClippedPath(land, 'Polygon', bounds),
-      lakes: formatClippedPath(lakes, 'Polygon', bounds),
-      rivers: formatClippedPath(rivers, 'MultiLineString', bounds),
-    }))
-    .filter(tile => tile.land !== '');
-}
-
-function listTileBounds({ bounds, tileSize }: DetailLevel): Box[] {
-  const tileBounds: Box[] = [];
+function buildTiles(lines: MapLines, { bounds, tileSize, pointSpacing }: DetailLevel): MapTile[] {
+  const levelLines = generalizeMapLines(lines, pointSpacing);
+  const tiles: MapTile[] = [];
   for (let top = Math.round(bounds.top); top < bounds.bottom; top += tileSize) {
+    const rowBounds = { ...bounds, top, bottom: top + tileSize };
+    // Clipping to the row first saves a pass over all of Eurasia for each tile.
+    const rowLines = clipMapLines(levelLines, expandBox(rowBounds, 2 * TILE_OVERLAP));
     for (let left = Math.round(bounds.left); left < bounds.right; left += tileSize) {
-      tileBounds.push(expandBox({ left, top, right: left + tileSize, bottom: top + tileSize }, TILE_OVERLAP));
+      const tileBounds = expandBox({ ...rowBounds, left, right: left + tileSize }, TILE_OVERLAP);
+      const { land, lakes, rivers } = clipMapLines(rowLines, tileBounds);
+      tiles.push({ bounds: tileBounds, land: formatPath(land), lakes: formatPath(lakes), rivers: formatPath(rivers) });
     }
   }
-  return tileBounds;
+  return tiles.filter(tile => tile.land !== '');
 }

@@ -44,10 +44,14 @@ export function containsPoint(box: Box, { x, y }: Point): boolean {
   return x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 }
 
-export function addPoints(first: Point, second: Point): Point {
-  return { x: first.x + second.x, y: first.y + second.y };
+export function translateBox(box: Box, { x, y }: Point): Box {
+  return { left: box.left + x, top: box.top + y, right: box.right + x, bottom: box.bottom + y };
 }
 
 export function scalePoint({ x, y }: Point, scale: number): Point {
   return { x: x * scale, y: y * scale };
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
 }

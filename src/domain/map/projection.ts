@@ -21,7 +21,7 @@ export function projectBounds({ west, south, east, north }: Record<'west' | 'sou
 }
 
 /** Contains every city that a check-in can name. */
-export const CHINA_BOUNDS = projectBounds({ west: 74, south: 16, east: 135, north: 54 });
+export const CHINA_BOUNDS = projectBounds({ west: 72, south: 16, east: 135, north: 54 });
 
 /** The area with bundled shapes. It fills a tall screen on which all of China fits a short strip. */
 export const WORLD_BOUNDS = projectBounds({ west: 25, south: -45, east: 179, north: 78 });

@@ -1,7 +1,16 @@
-import { getBoundingBox, type Point } from '../../src/domain/map/geometry';
+import { getBoundingBox, getDistance, type Point } from '../../src/domain/map/geometry';
+import type { MapLines } from './readNaturalEarth';
 
-/** Rounds the corners of `lines`, then drops the points, and the whole lines, that are finer than `spacing`. */
-export function generalizeLines(lines: Point[][], spacing: number): Point[][] {
+/** Rounds the corners of each line, then drops the points, and the whole lines, that are finer than `spacing`. */
+export function generalizeMapLines({ land, lakes, rivers }: MapLines, spacing: number): MapLines {
+  return {
+    land: generalizeLines(land, spacing),
+    lakes: generalizeLines(lakes, spacing),
+    rivers: generalizeLines(rivers, spacing),
+  };
+}
+
+function generalizeLines(lines: Point[][], spacing: number): Point[][] {
   return lines
     .filter(line => getDiagonal(line) > 2.5 * spacing)
     .map(line => dropClosePoints(cutCorners(cutCorners(line)), spacing));
@@ -27,7 +36,7 @@ function dropClosePoints(line: Point[], spacing: number): Point[] {
   const keptPoints: Point[] = [];
   line.forEach((point, index) => {
     const previous = keptPoints.at(-1);
-    if (!previous || index === line.length - 1 || Math.hypot(point.x - previous.x, point.y - previous.y) >= spacing) {
+    if (!previous || index === line.length - 1 || getDistance(previous, point) >= spacing) {
       keptPoints.push(point);
     }
   });
