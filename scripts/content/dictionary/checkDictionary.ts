@@ -48,7 +48,7 @@ export function checkDictionary(tables: DictionaryTables, menuIndex: MenuIndex):
 /** Whatever the terms in `name` would flag as "Contains" must be flagged by the dish's own ingredients. */
 function assertImpliedAllergens(dish: DishRow, name: string, termIndex: MenuIndex): void {
   const segments = chooseSegments(name, findCandidates(name, termIndex));
-  const impliedWarnings = listAllergens(collectIngredients([{ segments, candidates: [] }], termIndex));
+  const impliedWarnings = listAllergens(collectIngredients([{ text: name, segments, candidates: [] }], termIndex));
   const listedTags = getIngredients([...dish.ingredientIds, ...dish.optionalIngredientIds], termIndex).flatMap(
     ({ contains, mayContain }) => [...contains, ...mayContain],
   );

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { analyzeItem, analyzeLines, dictionary, getWarningLevels } from '../../../test/support/menuAnalysis';
+import { analyzeItem, analyzeLines, dictionary, getWarningLevels, menuIndex } from '../../../test/support/menuAnalysis';
 
 const PARAMETERS = { seed: 20270109, numRuns: 1000 };
 
@@ -33,10 +33,12 @@ it('never throws', () => {
 });
 
 it('never removes a warning when a second dish is added to a line', () => {
-  const separator = fc.constantFrom(' ', '38 ', '……28元 ', '+', '、', '/');
+  const separator = fc.constantFrom('', ' ', '38 ', '……28元 ', '+', '、', '/');
 
   fc.assert(
     fc.property(dishName, separator, dishName, (first, between, second) => {
+      // 金针菇 and 肥牛 with nothing between them are a third dish.
+      fc.pre(!menuIndex.dishesByName.has(first + between + second));
       const expected = [...listFlaggedAllergens(first), ...listFlaggedAllergens(second)];
 
       expect(listFlaggedAllergens(first + between + second)).toEqual(expect.arrayContaining(expected));

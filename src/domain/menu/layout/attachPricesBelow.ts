@@ -9,13 +9,15 @@ import {
   type Entry,
 } from './entry';
 import { findEntriesAbove } from './findEntriesAbove';
-import { getFontSize } from './textBox';
 
 /**
- * Gives a name the unclaimed price under it and the text in between, as on the cards of an ordering app. The price's
- * left edge must be within `maxIndent` font sizes of the name's.
+ * Gives a name the unclaimed price under it and the text in between, as on the cards of an ordering app. `canAttach`
+ * can refuse a pair.
  */
-export function attachPricesBelow(entries: Entry[], { maxIndent }: { maxIndent: number }): void {
+export function attachPricesBelow(
+  entries: Entry[],
+  canAttach: (price: Entry, owner: Entry) => boolean = () => true,
+): void {
   findEntriesAbove(entries, ({ name, owner, cell }) => !name && !owner && cell.prices.length > 0).forEach(
     (entriesAbove, price) => {
       const previousPriceIndex = entriesAbove.findIndex(hasPrice);
@@ -24,10 +26,7 @@ export function attachPricesBelow(entries: Entry[], { maxIndent }: { maxIndent: 
         .filter(entry => isItemName(entry) && getVerticalGap(entry, price) <= MAX_ITEM_HEIGHT);
       const nameIndex = card.findIndex((entry, index) => !describesEntry(entry, card[index + 1]));
       const owner = card[nameIndex];
-      if (
-        owner &&
-        Math.abs(price.cell.frame.left - owner.cell.frame.left) <= maxIndent * getFontSize(owner.cell.frame)
-      ) {
+      if (owner && canAttach(price, owner)) {
         [...card.slice(0, nameIndex), price].forEach(part => attachEntry(part, owner));
       }
     },

@@ -65,7 +65,7 @@ function readSpan(text: string, start: number, end: number, minStart: number, me
     : null;
 }
 
-/** A grade, a quantity or a brand: M9和牛, 10串, 7喜. */
+/** A grade, a quantity or a brand: M9和牛, 10串, (4), 7喜. */
 function isPartOfName(text: string, start: number, end: number, menuIndex: MenuIndex): boolean {
   const textAfter = text.slice(end, end + 2);
   const isGrade =
@@ -74,10 +74,10 @@ function isPartOfName(text: string, start: number, end: number, menuIndex: MenuI
   const unit = findPriceWordAfter(text, end, ['unit', 'measure'], menuIndex);
   // In 宫保鸡丁38锅包肉42, 锅 starts the next name.
   const startsName = unit?.zh.length === 1 && menuIndex.maxNameLengthByPrefix.has(textAfter);
-  const isBrand = [text.substring(start - 2, end), text.slice(start, end + 1)].some(name =>
+  const isBrand = [text.substring(start - 2, end), text.slice(start, end + 1), text.slice(start, end + 2)].some(name =>
     menuIndex.dishesByName.has(name),
   );
-  return isGrade || isBrand || (unit !== undefined && !startsName);
+  return isGrade || isBrand || textAfter.startsWith(')') || (unit !== undefined && !startsName);
 }
 
 /** The number of the name after it: 2.花生米, 102传统铜锅. */

@@ -3,15 +3,21 @@ import { attachLeadingPrices } from './attachLeadingPrices';
 import { attachPricesBelow } from './attachPricesBelow';
 import { attachRowPrices } from './attachRowPrices';
 import type { Entry } from './entry';
+import { getFontSize } from './textBox';
 
 /** Sets the `owner` of each price and description, and returns the entries in reading order. */
 export function groupEntries(entriesByLine: Entry[][]): Entry[] {
   const entries = entriesByLine.flat();
-  // An aligned price goes first, or an ordering app's category list, on its left, would claim it.
-  attachPricesBelow(entries, { maxIndent: 0.5 });
+  // Cards go first, or the category list on their left would claim their prices.
+  attachPricesBelow(entries, isOrderingCard);
   attachRowPrices(entries);
   entriesByLine.forEach(attachLeadingPrices);
-  attachPricesBelow(entries, { maxIndent: Infinity });
+  attachPricesBelow(entries);
   attachDescriptions(entries);
   return entries;
+}
+
+/** Ordering apps print the currency sign first, flush with the name. */
+function isOrderingCard({ cell: price }: Entry, { cell: name }: Entry): boolean {
+  return /^\D/.test(price.line.text) && Math.abs(price.frame.left - name.frame.left) <= getFontSize(name.frame) / 2;
 }

@@ -108,8 +108,8 @@ function formatNouns(adjectives: string[], nouns: Noun[]): string {
   }
   const main = nouns.filter(({ kind }) => kind === 'dish' || kind === 'protein').at(-1) ?? last;
   const sides = formatList(nouns.filter(({ en }) => !hasWords(main.en, en)).map(({ en }) => en));
-  const conjunction = main.en.includes(' with ') ? 'and' : 'with';
-  return prependAdjectives(adjectives, main.en) + (sides && ` ${conjunction} ${sides}`);
+  const conjunction = main.en.includes(' with ') ? ', plus ' : ' with ';
+  return prependAdjectives(adjectives, main.en) + (sides && conjunction + sides);
 }
 
 function prependAdjectives(adjectives: string[], noun: string): string {

@@ -8,7 +8,7 @@ const PREPARATION_KINDS: Segment['kind'][] = ['method', 'flavour', 'sauce', 'cut
  * Reads a dish as its terms where a neighbouring word makes it a different recipe: 海鲜豆腐|丸 is "seafood and tofu
  * balls", not a clay pot. A dish whose name is not literal, such as 夫妻肺片, stays whole.
  */
-export function decomposeDishes({ segments, candidates }: Reading): Segment[] {
+export function decomposeDishes({ text, segments, candidates }: Reading): Segment[] {
   const [dish, secondDish] = segments.filter(
     (segment, index) =>
       segment.kind === 'dish' && (isCookingWord(segments[index - 1]) || isCookingWord(segments[index + 1])),
@@ -19,7 +19,7 @@ export function decomposeDishes({ segments, candidates }: Reading): Segment[] {
   }
   const isInDish = ({ start, end }: Segment) => start < dish.end && end > dish.start;
   const termSegments = chooseSegments(
-    segments.map(({ zh }) => zh).join(''),
+    text,
     candidates.filter(candidate => candidate.kind !== 'dish' || !isInDish(candidate)),
   );
   return termSegments

@@ -4,11 +4,14 @@ import type { Reading } from './readPhrase';
 import type { Segment } from './segment';
 
 /**
- * The words of other ways to divide the phrase: each word that straddles two segments (花生 in 蛋花|生菜), and what it
- * leaves of them (鱼 in 鱼香|菜, beside 香菜).
+ * The words of other ways to divide the phrase: each word that straddles two segments (花生 in 蛋花|生菜), what it
+ * leaves of them (鱼 in 鱼香|菜, beside 香菜), and two dishes that are printed with no gap (鲤鱼草鱼).
  */
-export function findAlternativeWords({ segments, candidates }: Reading, { termsByName }: MenuIndex): (Dish | Term)[] {
-  const segmentsByIndex = new Array<Segment>(segments.at(-1)?.end ?? 0);
+export function findAlternativeWords(
+  { text, segments, candidates }: Reading,
+  { termsByName, dishesByName }: MenuIndex,
+): (Dish | Term)[] {
+  const segmentsByIndex = new Array<Segment>(text.length);
   for (const segment of segments) {
     segmentsByIndex.fill(segment, segment.start, segment.end);
   }
@@ -16,6 +19,10 @@ export function findAlternativeWords({ segments, candidates }: Reading, { termsB
   for (const { start, end, term, dish } of candidates) {
     const first = segmentsByIndex[start];
     const last = segmentsByIndex[end - 1];
+    const secondDish = dish && start === 0 ? dishesByName.get(text.slice(end)) : undefined;
+    if (secondDish) {
+      words.push(dish, secondDish);
+    }
     if (first && last && first !== last) {
       words.push(
         term ?? dish,

@@ -10,7 +10,7 @@ const ONLY_IDEOGRAPHS = /^[\u3400-\u9fff]+$/;
 const PHRASE = /([+&/,、;:。!()[\]【】]*)((?:\d\/\d|[^+&/,、;:。!()[\]【】])*)/g;
 // Keeps the space between English words, but not that between the letters of "p e a n u t".
 const CONTENT =
-  /[a-z]{2} (?= *[a-z])|\d+(?:[.\-~/]\d+)*|[a-z\u00df-\u00f6\u00f8-\u1fff\u3041-\u30fa\u3400-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/g;
+  /[a-z]{2} (?= *[a-z])|\d+(?:[.\-~/]\d+)*[°%]?|[a-z\u00df-\u00f6\u00f8-\u1fff\u3041-\u30fa\u3400-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/g;
 
 export function splitPhrases(normalizedName: string): PhraseText[] {
   if (ONLY_IDEOGRAPHS.test(normalizedName)) {
