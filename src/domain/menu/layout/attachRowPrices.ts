@@ -6,6 +6,8 @@ import { NEIGHBOR_COUNT } from './textBox';
 // Distances are in line heights.
 const MAX_ROW_OFFSET = 0.8;
 const MAX_PRICE_COLUMN_GAP = 3;
+// Anything flatter is a leader line that was read as text.
+const MIN_NAME_HEIGHT = 0.35;
 // One line height of vertical offset counts as much as this many of horizontal gap.
 const ROW_OFFSET_WEIGHT = 12;
 
@@ -59,7 +61,8 @@ function findPairs(entries: Entry[], slope: number): Pair[] {
       ? []
       : nodes.slice(Math.max(index - NEIGHBOR_COUNT, 0), index + NEIGHBOR_COUNT)) {
       const offset = Math.abs(other.middle - middle) / height;
-      if (offset <= MAX_ROW_OFFSET && other.left < left && other.right < left + height) {
+      const isOnLeft = other.left < left && other.right < left + height;
+      if (offset <= MAX_ROW_OFFSET && isOnLeft && other.height >= height * MIN_NAME_HEIGHT) {
         const pair = { price, neighbor: other.entry, gap: (left - other.right) / height, offset };
         nearest = nearest && getDistance(nearest) <= getDistance(pair) ? nearest : pair;
       }
