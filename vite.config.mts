@@ -7,7 +7,7 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 export default defineConfig({
   root: 'dev',
-  plugins: [react(), babel({ plugins: ['react-native-worklets/plugin'], include: [/src.(components|screens).*\.tsx?$/] })],
+  plugins: [react(), babel({ plugins: ['react-native-worklets/plugin'], include: [/src.(components|hooks|screens).*\.tsx?$/] })],
   define: { __DEV__: true, global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'], rolldownOptions: { resolve: { extensions } } },

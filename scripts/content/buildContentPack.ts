@@ -1,3 +1,5 @@
+import { buildPhrases } from './buildPhrases';
+import { buildDestinations } from './buildDestinations';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CONTENT_FORMAT_VERSION, contentPackSchema, type ContentPack } from '../../src/domain/content/contentPack';
@@ -10,6 +12,8 @@ import { buildDictionary } from './dictionary/buildDictionary';
 export function buildContentPack(contentDirectory: string): ContentPack {
   const versionJson = readFileSync(path.join(contentDirectory, 'version.json'), 'utf8');
   const { version } = contentPackSchema.pick({ version: true }).parse(JSON.parse(versionJson));
+  const cities = buildCities(contentDirectory);
+  const cityIds = new Set(cities.map(city => city.id));
   return contentPackSchema.parse({
     formatVersion: CONTENT_FORMAT_VERSION,
     version,
@@ -17,7 +21,9 @@ export function buildContentPack(contentDirectory: string): ContentPack {
       ...buildDictionary(contentDirectory),
       ...buildCountries(),
       checklistItems: buildChecklist(contentDirectory),
-      cities: buildCities(contentDirectory),
+      cities,
+      phrases: buildPhrases(contentDirectory),
+      destinations: buildDestinations(contentDirectory, cityIds),
       visaRules: buildVisaRules(contentDirectory),
     },
   } satisfies ContentPack);

@@ -1,3 +1,15 @@
+import { AllergyCardScreen } from '../screens/showCard/AllergyCardScreen';
+import { MedicalCardScreen } from '../screens/showCard/MedicalCardScreen';
+import { EditCardScreen } from '../screens/cards/phrases/EditCardScreen';
+import { AddressDetailScreen } from '../screens/cards/addresses/AddressDetailScreen';
+import { EditAddressScreen } from '../screens/cards/addresses/EditAddressScreen';
+import { DestinationsScreen } from '../screens/cards/addresses/DestinationsScreen';
+import { EmergencyPhrasesScreen } from '../screens/emergency/EmergencyPhrasesScreen';
+import { EditContactScreen } from '../screens/emergency/EditContactScreen';
+import { EditMedicalProfileScreen } from '../screens/emergency/EditMedicalProfileScreen';
+import { LostPassportScreen } from '../screens/emergency/LostPassportScreen';
+import { ShowCardScreen } from '../screens/showCard/ShowCardScreen';
+import { DriverModeScreen } from '../screens/showCard/DriverModeScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useStores } from '../hooks/useStores';
@@ -22,6 +34,8 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const OVERLAY_OPTIONS = { animation: 'fade_from_bottom' } as const;
+// A horizontal swipe changes the card here, so it must not also go back.
+const DRIVER_MODE_OPTIONS = { orientation: 'landscape', animation: 'fade', gestureEnabled: false } as const;
 
 export const RootNavigator = observer(function RootNavigator() {
   const { tripStore } = useStores();
@@ -44,6 +58,16 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="MenuResult" component={MenuResultScreen} />
           <Stack.Screen name="MenuPhoto" component={MenuPhotoScreen} options={OVERLAY_OPTIONS} />
           <Stack.Screen name="DishDetail" component={DishDetailScreen} />
+          <Stack.Screen name="AllergyCard" component={AllergyCardScreen} />
+          <Stack.Screen name="MedicalCard" component={MedicalCardScreen} />
+          <Stack.Screen name="EditCard" component={EditCardScreen} />
+          <Stack.Screen name="AddressDetail" component={AddressDetailScreen} />
+          <Stack.Screen name="EditAddress" component={EditAddressScreen} />
+          <Stack.Screen name="Destinations" component={DestinationsScreen} />
+          <Stack.Screen name="EmergencyPhrases" component={EmergencyPhrasesScreen} />
+          <Stack.Screen name="EditContact" component={EditContactScreen} />
+          <Stack.Screen name="EditMedicalProfile" component={EditMedicalProfileScreen} />
+          <Stack.Screen name="LostPassport" component={LostPassportScreen} />
           <Stack.Screen name="Offers" component={OffersScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditTrip" component={EditTripScreen} />
@@ -57,6 +81,8 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="EmergencyNumbers" component={EmergencyNumbersScreen} />
         </>
       )}
+      <Stack.Screen name="ShowCard" component={ShowCardScreen} options={OVERLAY_OPTIONS} />
+      <Stack.Screen name="DriverMode" component={DriverModeScreen} options={DRIVER_MODE_OPTIONS} />
     </Stack.Navigator>
   );
 });

@@ -1,3 +1,4 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -31,6 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, insetPadding]}>
       {renderTab('Home', House)}
+      {renderTab('Cards', MessageSquareText)}
       <Touchable
         role="tab"
         aria-label="Scan"

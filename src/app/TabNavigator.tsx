@@ -1,5 +1,6 @@
+import { CardsScreen } from '../screens/cards/CardsScreen';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { EmergencyNumbersScreen } from '../screens/emergency/EmergencyNumbersScreen';
+import { EmergencyScreen } from '../screens/emergency/EmergencyScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import type { TabParamList } from '../screens/routes';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
@@ -15,7 +16,8 @@ export function TabNavigator() {
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Emergency" component={EmergencyNumbersScreen} />
+      <Tab.Screen name="Cards" component={CardsScreen} />
+      <Tab.Screen name="Emergency" component={EmergencyScreen} />
     </Tab.Navigator>
   );
 }

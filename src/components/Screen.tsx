@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles } from '../theme/createThemedStyles';
+import type { ColorRole } from '../theme/colors';
+import { useColors } from '../theme/useColors';
 import { spacing } from '../theme/spacing';
 import { ScrollContent } from './ScrollContent';
 import { TopBar } from './TopBar';
@@ -15,12 +16,13 @@ interface ScreenProps {
   /** Turn off when a child scrolls by itself. The children then supply their own margins. */
   isScrollable?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
+  background?: ColorRole;
   children: ReactNode;
 }
 
 /** The frame of a screen: background, insets, top bar, scrolling and keyboard avoidance. */
-export function Screen({ topBar, footer, isScrollable = true, refreshControl, children }: ScreenProps) {
-  const styles = useStyles();
+export function Screen({ topBar, footer, isScrollable = true, refreshControl, background = 'background', children }: ScreenProps) {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const insetPadding = {
@@ -31,7 +33,7 @@ export function Screen({ topBar, footer, isScrollable = true, refreshControl, ch
   };
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insetPadding.paddingBottom} style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insetPadding.paddingBottom} style={[styles.body, { backgroundColor: colors[background] }]}>
       <View style={[styles.body, insetPadding]}>
         {topBar ?? (!isTab && <TopBar />)}
         <View style={styles.body}>
@@ -43,8 +45,7 @@ export function Screen({ topBar, footer, isScrollable = true, refreshControl, ch
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  screen: { flex: 1, backgroundColor: colors.background },
+const styles = StyleSheet.create({
   body: { flex: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
-}));
+});

@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { ScrollContent } from './ScrollContent';
 import { Text } from './Text';
+import { ToastView } from './ToastView';
 
 interface SheetProps {
   title: string;
@@ -60,6 +61,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
           {isFullHeight ? <View style={styles.fill}>{children}</View> : <ScrollContent>{children}</ScrollContent>}
         </Animated.View>
       </KeyboardAvoidingView>
+      <ToastView />
     </Modal>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { Size } from '../hooks/useLayoutSize';
+import { useSwipeGesture } from '../hooks/useSwipeGesture';
 
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 3;
-const MIN_SWIPE_DISTANCE = 60;
 
 interface ZoomableViewProps {
   size: Size;
@@ -49,15 +49,7 @@ export function ZoomableView({ size: { width, height }, onSwipe, children }: Zoo
     maxDistance: 16,
     onActivate: event => zoomAround(event.x, event.y, transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE),
   });
-  const swipe = usePanGesture({
-    runOnJS: true,
-    maxPointers: 1,
-    onDeactivate: event => {
-      if (!event.canceled && transform.get().scale === 1 && Math.abs(event.translationX) > MIN_SWIPE_DISTANCE) {
-        onSwipe(event.translationX < 0 ? 1 : -1);
-      }
-    },
-  });
+  const swipe = useSwipeGesture(step => transform.get().scale === 1 && onSwipe(step));
   const gesture = useSimultaneousGestures(pinch, pan, doubleTap, swipe);
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get();

@@ -29,5 +29,27 @@ export const USER_MIGRATIONS: readonly (readonly string[])[] = [
       lines text not null,
       primary key (scanId, pageIndex)
     )`,
+    `create table ownCard (id text primary key, zh text not null, en text not null, category text not null)`,
+    `create table address (
+      id text primary key,
+      label text not null,
+      type text not null,
+      nameZh text not null,
+      addressZh text not null,
+      nameEn text not null,
+      addressEn text not null,
+      phone text not null,
+      notes text not null,
+      lat real,
+      lng real,
+      coordinateSystem text
+    )`,
+    `create table emergencyContact (
+      id text primary key,
+      kind text not null,
+      name text not null,
+      phone text not null,
+      notes text not null
+    )`,
   ],
 ];

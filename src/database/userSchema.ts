@@ -1,3 +1,6 @@
+import type { OwnCard } from '../domain/cards/ownCard';
+import type { Address, CoordinateSystem } from '../domain/addresses/address';
+import type { EmergencyContact } from '../domain/emergency/emergencyContact';
 import type { Kysely } from 'kysely';
 import type { ChecklistState } from '../domain/checklist/checklist';
 import type { Trip } from '../domain/trip/trip';
@@ -6,7 +9,7 @@ import type { Trip } from '../domain/trip/trip';
 type Json = string;
 
 /** The tables of `user.db` after the last migration. Timestamps are milliseconds since the Unix epoch. */
-interface UserSchema {
+export interface UserSchema {
   trip: Omit<Trip, 'allergenIds'> & { id: 1; allergenIds: Json; createdAt: number };
   preference: { key: string; value: Json };
   checklistState: ChecklistState;
@@ -19,6 +22,9 @@ interface UserSchema {
     height: number;
     lines: Json;
   };
+  ownCard: OwnCard;
+  address: Omit<Address, 'coordinates'> & { lat: number | null; lng: number | null; coordinateSystem: CoordinateSystem | null };
+  emergencyContact: EmergencyContact;
 }
 
 export type UserDatabase = Kysely<UserSchema>;

@@ -1,11 +1,23 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CardContent } from '../domain/cards/cardContent';
+import type { ContactKind } from '../domain/emergency/emergencyContact';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ChecklistItem } from '../domain/checklist/checklist';
 import type { MenuItem } from '../domain/menu/menuItem';
 import type { PhotoFailure } from '../domain/menuScan/menuScan';
 
+/** A card with an `id` is a phrase or one of the user's own, and can be edited. */
+export type DeckCard = CardContent & { id?: string };
+
+export interface CardDeck {
+  cards: readonly DeckCard[];
+  initialIndex?: number;
+}
+
 export type TabParamList = {
   Home: undefined;
+  Cards: { section: 'phrases' | 'addresses' } | undefined;
   Emergency: undefined;
 };
 
@@ -26,6 +38,21 @@ export type RootStackParamList = {
   MenuPhoto: { scanId: string; pageIndex: number };
   DishDetail: { item: MenuItem };
 
+  ShowCard: CardDeck;
+  DriverMode: CardDeck;
+  AllergyCard: undefined;
+  /** `cardId` names an own card to edit, or a built-in phrase to copy. */
+  EditCard: { cardId?: string };
+  AddressDetail: { addressId: string };
+  EditAddress: { addressId?: string; isImporting?: boolean };
+  Destinations: undefined;
+
+  EmergencyPhrases: undefined;
+  EditContact: { kind: ContactKind; contactId?: string };
+  MedicalCard: undefined;
+  EditMedicalProfile: undefined;
+  LostPassport: undefined;
+
   Offers: undefined;
   Settings: undefined;
   EditTrip: undefined;
@@ -34,6 +61,7 @@ export type RootStackParamList = {
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<BottomTabScreenProps<TabParamList, Name>, ScreenProps<'Tabs'>>;
 export type StackNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 declare global {

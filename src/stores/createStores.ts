@@ -1,3 +1,10 @@
+import { RecordStore } from './RecordStore';
+import { BrightnessStore } from './BrightnessStore';
+import { createTableRepository } from '../database/createTableRepository';
+import { createAddressRepository } from '../database/createAddressRepository';
+import { ownCardFormSchema } from '../domain/cards/ownCard';
+import { addressFormSchema } from '../domain/addresses/addressForm';
+import { contactFormSchema } from '../domain/emergency/emergencyContact';
 import { ChecklistRepository } from '../database/ChecklistRepository';
 import type { ContentRepository } from '../database/ContentRepository';
 import { MenuScanRepository } from '../database/MenuScanRepository';
@@ -23,6 +30,10 @@ export async function createStores(database: UserDatabase, contentRepository: Co
   const tripStore = new TripStore(new TripRepository(database), deviceStore);
   const checklistStore = new ChecklistStore(new ChecklistRepository(database), contentStore, tripStore, clock);
   const menuScanStore = new MenuScanStore(new MenuScanRepository(database), services);
+  const ownCardStore = new RecordStore(createTableRepository(database, 'ownCard'), ownCardFormSchema);
+  const addressStore = new RecordStore(createAddressRepository(database), addressFormSchema);
+  const contactStore = new RecordStore(createTableRepository(database, 'emergencyContact'), contactFormSchema);
+  const brightnessStore = new BrightnessStore(services.display);
 
   await Promise.all([
     contentStore.loadGuide(),
@@ -30,6 +41,9 @@ export async function createStores(database: UserDatabase, contentRepository: Co
     tripStore.loadTrip(),
     checklistStore.loadStates(),
     menuScanStore.loadScans(),
+    ownCardStore.loadRecords(),
+    addressStore.loadRecords(),
+    contactStore.loadRecords(),
   ]);
 
   return {
@@ -39,5 +53,9 @@ export async function createStores(database: UserDatabase, contentRepository: Co
     tripStore,
     checklistStore,
     menuScanStore,
+    ownCardStore,
+    addressStore,
+    contactStore,
+    brightnessStore,
   };
 }

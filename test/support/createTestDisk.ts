@@ -5,6 +5,8 @@ const requireWithNode = process.getBuiltinModule('node:module').createRequire(__
 const sqlitePromise = requireWithNode('@sqlite.org/sqlite-wasm').default();
 let fileCount = 0;
 
+beforeAll(() => sqlitePromise);
+
 /** Real SQLite files in memory. They outlive a connection, so a test can restart the app on them. */
 export function createTestDisk() {
   const pathsByFileName = new Map();

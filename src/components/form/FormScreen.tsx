@@ -1,11 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useWrite } from '../../hooks/useWrite';
 import { Button } from '../Button';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { IconButton } from '../IconButton';
+import { DeleteButton, type Deletion } from '../DeleteButton';
 import { Screen } from '../Screen';
 import { TopBar } from '../TopBar';
 
@@ -17,7 +16,7 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   /** Receives the validated values. The screen closes when it resolves, and keeps the input when it rejects. */
   onSave: (values: Output) => Promise<unknown>;
   /** Adds a delete button with a confirm step. */
-  deletion?: { title: string; message: string; onDelete: () => Promise<void> };
+  deletion?: Deletion;
   children: ReactNode;
 }
 
@@ -27,7 +26,6 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
@@ -44,14 +42,10 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       setIsFinished(true);
     }),
   );
-  const deleteRecord = useWrite(async () => {
-    await deletion?.onDelete();
-    setIsFinished(true);
-  });
 
   const saveButton = <Button label={saveLabel} onPress={saveRecord} isDisabled={isFinished} />;
   const deleteButton = deletion && (
-    <IconButton icon={Trash} label="Delete" tone="danger" onPress={() => setIsConfirmingDelete(true)} />
+    <DeleteButton {...deletion} onDelete={() => deletion.onDelete().then(() => setIsFinished(true))} />
   );
   return (
     <Screen
@@ -59,16 +53,6 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
       footer={pristineFooter && !isDirty ? pristineFooter : saveButton}
     >
       {children}
-      {deletion && isConfirmingDelete && (
-        <ConfirmSheet
-          title={deletion.title}
-          message={deletion.message}
-          confirmLabel="Yes, delete"
-          isDestructive
-          onConfirm={deleteRecord}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
-      )}
       {blockedAction && (
         <ConfirmSheet
           title="Discard your changes?"

@@ -1,58 +1,39 @@
 import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { createTextSearch } from '../../domain/search/searchText';
-import { spacing } from '../../theme/spacing';
-import { SpotIllustration } from '../art/SpotIllustration';
-import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { Tag } from '../Tag';
-import { VirtualRowGroup } from '../VirtualRowGroup';
-import { SearchField } from './SearchField';
+import { SearchableRows } from './SearchableRows';
 
-interface SearchOption {
-  id: string;
+interface SearchOption<Id> {
+  id: Id;
   title: string;
   subtitle?: string;
   /** Other text that finds the option. */
-  keywords: readonly string[];
+  keywords?: readonly string[];
 }
 
-interface SearchSheetProps {
+interface SearchSheetProps<Id> {
   title: string;
   searchLabel: string;
-  /** Memoise it: the search index is rebuilt when it changes. */
-  options: readonly SearchOption[];
-  selectedId: string | null;
-  onSelect: (id: string) => void;
+  options: readonly SearchOption<Id>[];
+  selectedId: Id | null;
+  onSelect: (id: Id) => void;
   onClose: () => void;
 }
 
 /** Picks one option from a long, searchable list. */
-export function SearchSheet({ title, searchLabel, options, selectedId, onSelect, onClose }: SearchSheetProps) {
-  const [query, setQuery] = useState('');
-  const searchOptions = useMemo(
-    () => createTextSearch(options, option => [option.title, ...option.keywords]),
-    [options],
-  );
-  const deferredQuery = useDeferredValue(query);
-  const matchingOptions = useMemo(() => searchOptions(deferredQuery), [searchOptions, deferredQuery]);
-
-  function selectOption(id: string) {
+export function SearchSheet<Id extends string>({ title, searchLabel, options, selectedId, onSelect, onClose }: SearchSheetProps<Id>) {
+  function selectOption(id: Id) {
     onClose();
     onSelect(id);
   }
 
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
-      <View style={styles.search}>
-        <SearchField label={searchLabel} value={query} onChange={setQuery} />
-      </View>
-      <VirtualRowGroup
-        items={matchingOptions}
-        getKey={option => option.id}
+      <SearchableRows
+        searchLabel={searchLabel}
+        items={options}
+        getSearchTexts={getSearchTexts}
         renderRow={option => (
           <ListRow
             title={option.title}
@@ -61,18 +42,11 @@ export function SearchSheet({ title, searchLabel, options, selectedId, onSelect,
             onPress={() => selectOption(option.id)}
           />
         )}
-        emptyState={
-          <EmptyState
-            illustration={<SpotIllustration icon={SearchX} />}
-            title="No matches"
-            message="Check the spelling, or type just the first few letters."
-          />
-        }
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
+function getSearchTexts({ title, keywords = [] }: SearchOption<string>): string[] {
+  return [title, ...keywords];
+}

@@ -9,7 +9,7 @@ export interface MapLink {
   probeUrl: string | null;
 }
 
-type MapTarget = Pick<Address, 'nameZh' | 'addressZh' | 'nameEn' | 'coordinates'>;
+export type MapTarget = Pick<Address, 'nameZh' | 'addressZh' | 'nameEn' | 'coordinates'>;
 type Platform = 'ios' | 'android';
 
 // Amap and Baidu require the caller's name.

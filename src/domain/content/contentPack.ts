@@ -1,3 +1,5 @@
+import { phraseSchema } from '../cards/phrase';
+import { destinationSchema } from '../addresses/destination';
 import { z } from 'zod';
 import { checklistTemplateItemSchema } from '../checklist/checklist';
 import { citySchema } from '../cities/city';
@@ -15,6 +17,8 @@ export const guideSchema = z.object({
   countries: z.array(countrySchema),
   currencies: z.array(currencySchema),
   visaRules: z.array(visaRuleSchema),
+  phrases: z.array(phraseSchema),
+  destinations: z.array(destinationSchema),
 });
 
 const contentVersionSchema = z.object({ formatVersion: z.int().positive(), version: z.int().positive() });

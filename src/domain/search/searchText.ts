@@ -8,7 +8,7 @@ export function normalizeSearchText(text: string): string {
   return text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTERS, '');
 }
 
-/** Returns a search over `items` that ranks exact matches, then prefixes, then substrings, each in `items` order. */
+/** Returns a search over `items` that ranks exact matches, then prefixes, substrings, and words in any order. */
 export function createTextSearch<Item>(
   items: readonly Item[],
   getTexts: (item: Item) => readonly string[],
@@ -22,6 +22,8 @@ export function createTextSearch<Item>(
     }
     const patterns = [`\n${normalizedQuery}\n`, `\n${normalizedQuery}`, normalizedQuery];
     const matches = patterns.flatMap(pattern => entries.filter(entry => entry.text.includes(pattern)));
-    return [...new Set(matches)].map(entry => entry.item);
+    const words = query.split(/\s+/).map(normalizeSearchText);
+    const wordMatches = entries.filter(entry => words.every(word => entry.text.includes(word)));
+    return [...new Set([...matches, ...wordMatches])].map(entry => entry.item);
   };
 }

@@ -11,6 +11,17 @@ export function FeatureLink({ feature }: { feature: NonNullable<ChecklistItem['f
       return <VisaHintNotice />;
     case 'offers':
       return <Button label="See partner offers" tone="primary" onPress={() => navigation.navigate('Offers')} />;
+    case 'allergyCard':
+      return <Button label="Open my allergy card" tone="primary" onPress={() => navigation.navigate('AllergyCard')} />;
+    case 'medicalCard':
+      return <Button label="Open my medical card" tone="primary" onPress={() => navigation.navigate('MedicalCard')} />;
+    case 'embassy':
+    case 'insurance':
+      return <Button label="Save the number" tone="primary" onPress={() => navigation.navigate('EditContact', { kind: feature })} />;
+    case 'addresses':
+      return <Button label="Save an address" tone="primary" onPress={() => navigation.navigate('EditAddress', { isImporting: true })} />;
+    case 'phrases':
+      return <Button label="See the taxi cards" tone="primary" onPress={() => navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'phrases' } }, { pop: true })} />;
     default:
       return null;
   }

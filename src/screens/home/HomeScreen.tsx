@@ -1,3 +1,4 @@
+import { HotelCard } from './HotelCard';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -18,7 +19,8 @@ export function HomeScreen() {
       <ScrollView bounces={false}>
         <HomeHeader />
         <View style={styles.content}>
-          <ArrivalReminders />
+          <HotelCard />
+<ArrivalReminders />
           <ChecklistCard />
           <HomeTiles />
         </View>

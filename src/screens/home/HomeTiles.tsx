@@ -1,3 +1,6 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useNavigation } from '@react-navigation/native';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -14,6 +17,9 @@ export function HomeTiles() {
   return (
     <Grid columnCount={4}>
       <Tile icon={ScanText} label="Scan menu" onPress={() => navigation.navigate('Scan', { mode: 'menu' })} />
+      <Tile icon={QrCode} label="Check QR" onPress={() => navigation.navigate('Scan', { mode: 'qr' })} />
+      <Tile icon={MapPin} label="Addresses" onPress={() => navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'addresses' } })} />
+      <Tile icon={ShieldAlert} label="Allergy card" onPress={() => navigation.navigate('AllergyCard')} />
       <Tile icon={Ticket} label="Offers" onPress={() => navigation.navigate('Offers')} />
     </Grid>
   );

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardType from 'lucide-react-native/icons/clipboard-type';
-import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
-import { IconButton } from '../../components/IconButton';
+import { DeleteButton } from '../../components/DeleteButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Photo } from '../../components/Photo';
@@ -18,15 +17,10 @@ import { useAnalyzedScan } from './useAnalyzedScan';
 
 const THUMBNAIL_SIZE = 52;
 
-interface ScanHistoryRowProps {
-  scan: MenuScan;
-  onDelete: (scanId: string) => void;
-}
-
-export const ScanHistoryRow = observer(function ScanHistoryRow({ scan, onDelete }: ScanHistoryRowProps) {
+export const ScanHistoryRow = observer(function ScanHistoryRow({ scan }: { scan: MenuScan }) {
   const navigation = useNavigation();
   const { photoStorage } = useServices();
-  const { deviceStore, tripStore } = useStores();
+  const { deviceStore, menuScanStore, tripStore } = useStores();
   const state = useAnalyzedScan(scan.id);
   const { trip } = tripStore;
   const { utcOffsetMinutes } = deviceStore;
@@ -49,7 +43,7 @@ export const ScanHistoryRow = observer(function ScanHistoryRow({ scan, onDelete 
       title={state.status === 'ready' ? formatScanCounts(groupItemsByStatus(state.scan.items, trip), trip) : 'Menu'}
       subtitle={dateTime}
       onPress={() => navigation.navigate('MenuResult', { scanId: scan.id })}
-      action={<IconButton icon={Trash} label={`Delete the scan of ${dateTime}`} onPress={() => onDelete(scan.id)} />}
+      action={<DeleteButton label={`Delete the scan of ${dateTime}`} title="Delete this scan?" message="Its text and photos are removed from the app. Your photo library is not changed." onDelete={() => menuScanStore.deleteScan(scan.id)} />}
     />
   );
 });

@@ -1,28 +1,23 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { SpotIllustration } from '../../components/art/SpotIllustration';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { VirtualRowGroup } from '../../components/VirtualRowGroup';
 import { useStores } from '../../hooks/useStores';
-import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../routes';
 import { ScanHistoryRow } from './ScanHistoryRow';
 
 export const ScanHistoryScreen = observer(function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
   const { menuScanStore } = useStores();
-  const [scanIdToDelete, setScanIdToDelete] = useState<string | null>(null);
-  const deleteScan = useWrite((scanId: string) => menuScanStore.deleteScan(scanId));
   return (
     <Screen isScrollable={false}>
       <VirtualRowGroup
         items={menuScanStore.scans}
         getKey={scan => scan.id}
-        renderRow={scan => <ScanHistoryRow scan={scan} onDelete={setScanIdToDelete} />}
+        renderRow={scan => <ScanHistoryRow scan={scan} />}
         header={<ScreenTitle title="Scanned menus" subtitle="Kept on this phone until you delete them." />}
         emptyState={
           <EmptyState
@@ -34,16 +29,6 @@ export const ScanHistoryScreen = observer(function ScanHistoryScreen({ navigatio
           </EmptyState>
         }
       />
-      {scanIdToDelete !== null && (
-        <ConfirmSheet
-          title="Delete this scan?"
-          message="Its text and photos are removed from the app. Your photo library is not changed."
-          confirmLabel="Yes, delete"
-          isDestructive
-          onConfirm={() => deleteScan(scanIdToDelete)}
-          onClose={() => setScanIdToDelete(null)}
-        />
-      )}
     </Screen>
   );
 });

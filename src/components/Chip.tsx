@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, radii } from '../theme/spacing';
+import { tones } from '../theme/tones';
+import { useColors } from '../theme/useColors';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  role: 'radio' | 'checkbox' | 'button';
+  label: string;
+  icon?: IconComponent;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ role, label, icon, isSelected, onPress }: ChipProps) {
+  const colors = useColors();
+  const { background, foreground } = isSelected ? tones.primaryFill : tones.surface;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, { backgroundColor: colors[background] }]}
+    >
+      {icon && <Icon icon={icon} color={foreground} size={17} />}
+      <Text variant="label" color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: radii.sheet,
+  },
+  label: { flexShrink: 1 },
+});

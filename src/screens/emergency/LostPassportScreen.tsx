@@ -1,0 +1,54 @@
+import Clock from 'lucide-react-native/icons/clock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChineseText } from '../../components/ChineseText';
+import { Column } from '../../components/Column';
+import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { Text } from '../../components/Text';
+import { LOST_PASSPORT_STEPS } from '../../domain/emergency/lostPassportSteps';
+import type { ScreenProps } from '../routes';
+import { ImmigrationLineRow } from './ImmigrationLineRow';
+
+const CARDS = LOST_PASSPORT_STEPS.map(step => step.card);
+
+export function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) {
+  return (
+    <Screen>
+      <ScreenTitle title="Lost passport" subtitle="Go in this order. Each office needs the paper from the one before." />
+      <Notice icon={Clock} message="Allow one to two weeks, and tell your hotel and airline today. Checked in December 2026." />
+      {LOST_PASSPORT_STEPS.map(({ title, placeZh, instruction, documents }, index) => (
+        <Card key={title}>
+          <Column>
+            <Text variant="overline" color="primary">{`Step ${index + 1}`}</Text>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <ChineseText selectable color="textSecondary">
+              {placeZh}
+            </ChineseText>
+          </Column>
+          <Text>{instruction}</Text>
+          <Column>
+            <Text variant="label">Take with you</Text>
+            {documents.map(document => (
+              <Text key={document} color="textSecondary">{`• ${document}`}</Text>
+            ))}
+          </Column>
+          <Button
+            label={`Show the card for step ${index + 1}`}
+            icon={MessageSquareText}
+            tone="primary"
+            onPress={() => navigation.navigate('ShowCard', { cards: CARDS, initialIndex: index })}
+          />
+        </Card>
+      ))}
+      <RowGroup>
+        <ImmigrationLineRow />
+      </RowGroup>
+    </Screen>
+  );
+}
