@@ -18,7 +18,7 @@ interface Clause {
   closings: string[];
 }
 
-// Plural in form, but not made singular before another noun: "pickled greens soup".
+// The first match applies. The first row holds the words that keep their s before a noun: "pickled greens soup".
 const SINGULAR_ENDINGS: [RegExp, string][] = [
   [/(ss|us|greens|fries|chips)$/, '$1'],
   [/(chilli|tomato|potato|ch|sh)es$/, '$1'],
@@ -84,12 +84,13 @@ function addWord(clause: Clause, segment: Segment, en: string, previous: Segment
 
 function formatClause({ connector, adjectives, modifiers, nouns, sauces, closings }: Clause): string {
   const food = formatNouns(
-    adjectives,
+    [...adjectives, ...modifiers],
     nouns.filter((noun, index) => noun.en !== nouns[index + 1]?.en),
   );
-  const preposition = nouns.length > 0 && sauces.length > 0 ? 'in' : '';
-  const text = joinWords([connector, food, preposition, formatList(sauces), ...modifiers]);
-  return text === '' ? closings.join(' ') : [text, ...closings].join(', ');
+  const preposition = food.includes(' in ') ? 'with' : 'in';
+  const body = joinWords([food, nouns.length > 0 && sauces.length > 0 ? preposition : '', formatList(sauces)]);
+  const text = body === '' ? closings.join(' ') : [body, ...closings].join(', ');
+  return text && joinWords([connector, text]);
 }
 
 function formatNouns(adjectives: string[], nouns: Noun[]): string {
