@@ -13,7 +13,7 @@ const TOO_LONG: ParsedAmount = { kind: 'invalid', message: `Keep this to ${MAX_I
 
 /** Any other word makes the text invalid: "5k" and "3万" are not 5 and 3. */
 const CURRENCY_PATTERNS = [
-  /^[a-z]{1,3}(?=\p{Sc})|\p{Sc}/giu,
+  /(^[A-Za-z]{1,3}|[A-Z]{2})?\p{Sc}([A-Z]{2}$)?/gu, // "€", "US$", "$US"
   /rmb|cny|usd|gbp|euros?|eur|yuan|kuai|dollars?|pounds?|人民币|块钱?|元/gi,
   /^[A-Z]{3}|[A-Z]{3}$/g,
 ];
