@@ -15,6 +15,7 @@ interface PriceSuffix {
 const BEFORE_CURRENCY = / ?\/?/y;
 const BEFORE_UNIT = / ?[/每] ?\d{0,4}|一?/y;
 const BEFORE_SIZE = / ?[(/]?/y;
+const NUMBER_AHEAD = / ?\d/y;
 const NAME_AHEAD = /[\u3400-\u9fff]/y;
 const NAME_OR_PRICE_AHEAD = /[\s:)]{0,3}[\d¥\u3400-\u9fff]/y;
 
@@ -31,10 +32,12 @@ export function readPriceSuffix(
     const word = findPriceWordAfter(text, suffix.end + lead.length, roles, menuIndex);
     return word && { word, lead, end: suffix.end + lead.length + word.zh.length };
   };
+  const startsName = (end: number) => menuIndex.maxNameLengthByPrefix.has(text.slice(end - 1, end + 1));
 
   const currency = readWord(BEFORE_CURRENCY, ['currency', 'currency_sign']);
-  // In "$16 $18" the second sign belongs to the second number.
-  if (currency && (currency.word.role === 'currency' || !matchAt(/ ?\d/y, text, currency.end))) {
+  // In "$16 $18" the second sign belongs to the second number, and in "38 元宵" 元 belongs to the name.
+  const isNextSign = currency?.word.role === 'currency_sign' && matchAt(NUMBER_AHEAD, text, currency.end) !== '';
+  if (currency && !isNextSign && !(currency.lead === ' ' && startsName(currency.end))) {
     suffix.end = currency.end;
     suffix.isMarked = true;
   }
@@ -43,12 +46,7 @@ export function readPriceSuffix(
   }
   const unit = readWord(BEFORE_UNIT, ['unit']);
   const hasSlash = unit !== undefined && /[/每]/.test(unit.lead);
-  if (
-    unit &&
-    (hasSlash
-      ? !menuIndex.maxNameLengthByPrefix.has(text.slice(unit.end - 1, unit.end + 1))
-      : !matchAt(NAME_AHEAD, text, unit.end))
-  ) {
+  if (unit && (hasSlash ? !startsName(unit.end) : !matchAt(NAME_AHEAD, text, unit.end))) {
     suffix.end = unit.end;
     suffix.isMarked ||= hasSlash;
     suffix.unit = createPriceUnit(unit.word, unit.lead.replace(/\D/g, ''));

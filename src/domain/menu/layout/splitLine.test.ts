@@ -4,6 +4,7 @@ describe('names on a line', () => {
   it.each([
     ['prices', '宫保鸡丁38 西红柿炒鸡蛋22', ['宫保鸡丁 38', '西红柿炒鸡蛋 22']],
     ['a price before a character that is also a unit', '宫保鸡丁38锅包肉42', ['宫保鸡丁 38', '锅包肉 42']],
+    ['a price before a name that starts with 元', '宫保鸡丁38 元宵12', ['宫保鸡丁 38', '元宵 12']],
     ['prices that come first', '¥18 凉皮 ¥12 肉夹馍', ['凉皮 18', '肉夹馍 12']],
     ['a space', '宫保鸡丁 鱼香肉丝', ['宫保鸡丁', '鱼香肉丝']],
     ['a gap wider than the letter spacing', '宫 保 鸡 丁  回 锅 肉', ['宫 保 鸡 丁', '回 锅 肉']],

@@ -21,6 +21,7 @@ describe('exact matches', () => {
   it.each([
     ['another ingredient', '腰果宫保鸡丁'],
     ['unknown characters', '丯乁宫保鸡丁'],
+    ['a generic name and a house recipe', '秘制豆腐'],
     ['a Latin name', 'Snickers奶茶'],
     ['an unnamed side dish', '宫保鸡丁+小吃'],
   ])('does not match a dish with %s', (_case, text) => {

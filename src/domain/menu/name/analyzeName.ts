@@ -10,6 +10,7 @@ import { decomposeDishes } from './decomposeDishes';
 import { joinPhrases } from './joinPhrases';
 import { readPhrase, type Reading } from './readPhrase';
 import { affectsRecipe, isLatin, type Segment } from './segment';
+import { selectNameSegments } from './selectNameSegments';
 import { splitPhrases } from './splitPhrases';
 import { translateSegment } from './translateSegment';
 
@@ -19,49 +20,38 @@ export interface NameAnalysis {
   segments: Segment[];
 }
 
-const LATIN_WORDS = /[a-z]{3,}/g;
+interface Phrase {
+  separator: string;
+  reading: Reading;
+}
+
+const MAX_GENERIC_NAME_LENGTH = 2;
 
 /** `text` is `sourceText`, normalised. */
 export function analyzeName(sourceText: string, text: string, menuIndex: MenuIndex): NameAnalysis {
   const readings: Reading[] = [];
   const phrases = splitPhrases(text).map(phrase => {
     const literalReading = readPhrase(phrase.text, menuIndex);
-    const correctedReading = correctPhrase(phrase.text, literalReading.segments, menuIndex);
+    const correctedReading = correctPhrase(literalReading, menuIndex);
     // The literal reading keeps its warnings, in case the correction is wrong.
     readings.push(literalReading, ...(correctedReading ? [correctedReading] : []));
     return { separator: phrase.separator, reading: correctedReading ?? literalReading };
   });
-  const allSegments = phrases.flatMap(phrase => phrase.reading.segments);
-  const chineseSegments = allSegments.filter(segment => affectsRecipe(segment) && !isLatin(segment));
-  const onlyDish = chineseSegments.length === 1 ? chineseSegments[0]?.dish : undefined;
-  const hasLatinName = allSegments.some(isLatin) && !isTranslation(text, onlyDish);
-  const isInName = (segment: Segment) =>
-    isLatin(segment)
-      ? hasLatinName || chineseSegments.length === 0
-      : segment !== allSegments[0] || !isNumbering(segment);
-  const segments = allSegments.filter(isInName);
-  const dish = hasLatinName ? null : (onlyDish ?? null);
+  const segments = selectNameSegments(
+    text,
+    phrases.flatMap(({ reading }) => reading.segments),
+  );
+  const dish = findOnlyDish(segments, menuIndex);
+  const unknownSegments = segments.filter(({ kind }) => kind === 'unknown' || kind === 'latin');
 
-  const composeName = () =>
-    chineseSegments.length === 0 && allSegments.some(isLatin)
-      ? sourceText
-      : joinPhrases(
-          phrases.map(phrase => ({
-            separator: phrase.separator,
-            text: composeEnglish(decomposeDishes(phrase.reading).filter(isInName), menuIndex),
-          })),
-        );
   const item: MenuItem = {
     sourceText,
-    normalizedName: segments.map(({ zh }) => zh).join(''),
-    en: dish?.en ?? composeName(),
+    normalizedName: joinSegments(segments),
+    en: dish?.en ?? translateName(sourceText, phrases, segments, menuIndex),
     matchType: getMatchType(dish, segments, readings.length > phrases.length),
     dish,
-    words: segments.map(segment => createWord(segment, menuIndex)),
-    unknownText: segments
-      .map(({ kind, zh }) => (kind === 'unknown' || kind === 'latin' ? zh : ''))
-      .join('')
-      .trim(),
+    words: segments.filter(({ zh }) => zh !== ' ').map(segment => createWord(segment, menuIndex)),
+    unknownText: joinSegments(unknownSegments),
     prices: [],
     frame: null,
     ingredients: collectIngredients([...readings, ...readSpacedDishes(text, menuIndex)], menuIndex),
@@ -69,14 +59,33 @@ export function analyzeName(sourceText: string, text: string, menuIndex: MenuInd
   return { item, segments };
 }
 
-/** One Latin word beside Chinese is part of the name, as in Snickers奶茶, unless it is in the dish's English. */
-function isTranslation(text: string, dish: Dish | undefined): boolean {
-  const [firstWord, secondWord] = text.match(LATIN_WORDS) ?? [];
-  return firstWord === undefined || secondWord !== undefined || (dish?.en.toLowerCase().includes(firstWord) ?? false);
+function findOnlyDish(segments: Segment[], { termsByName }: MenuIndex): Dish | null {
+  const [segment, secondSegment] = segments.filter(affectsRecipe);
+  if (!segment?.dish || secondSegment) {
+    return null;
+  }
+  // 秘制豆腐 and 招牌炒饭 are the kitchen's own recipes, not plain tofu and plain fried rice.
+  const isGeneric = segment.zh.length <= MAX_GENERIC_NAME_LENGTH || termsByName.get(segment.zh)?.kind === 'food';
+  return isGeneric && segments.some(({ kind }) => kind === 'marketing') ? null : segment.dish;
 }
 
-function isNumbering({ kind, zh }: Segment): boolean {
-  return kind === 'quantity' && /\d$/.test(zh);
+function translateName(sourceText: string, phrases: Phrase[], segments: Segment[], menuIndex: MenuIndex): string {
+  if (segments.some(isLatin) && segments.filter(affectsRecipe).every(isLatin)) {
+    return sourceText;
+  }
+  const nameWords = new Set(segments.map(({ zh }) => zh));
+  const isInName = (segment: Segment) =>
+    nameWords.has(segment.zh) || (!isLatin(segment) && segment.kind !== 'quantity');
+  return joinPhrases(
+    phrases.map(({ separator, reading }) => ({
+      separator,
+      text: composeEnglish(decomposeDishes(reading).filter(isInName), menuIndex),
+    })),
+  );
+}
+
+function joinSegments(segments: Segment[]): string {
+  return segments.reduce((text, { zh }) => text + zh, '').trim();
 }
 
 /** 金针菇 肥牛 reads as one dish, but may be two, so it has the ingredients of all three. */

@@ -57,7 +57,7 @@ function createClause(connector: string): Clause {
 function addWord(clause: Clause, segment: Segment, en: string, previous: Segment | undefined): void {
   const { kind } = segment;
   const previousNoun = previous && isFood(previous) ? clause.nouns.at(-1) : undefined;
-  if (kind === 'part' && previousNoun) {
+  if ((kind === 'part' || kind === 'heading') && previousNoun) {
     previousNoun.en = `${toSingular(previousNoun.en)} ${en}`;
   } else if (isFood(segment)) {
     clause.nouns.push({ kind, en: prependAdjectives(clause.modifiers.splice(0), en) });

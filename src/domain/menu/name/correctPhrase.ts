@@ -9,7 +9,7 @@ const MAX_PHRASE_LENGTH = 40;
  * Reads `text` again with one wrong character replaced, or returns null. Only a character that is in no longer word
  * and names no ingredient can be wrong, so 羊肉 never becomes 牛肉.
  */
-export function correctPhrase(text: string, segments: Segment[], menuIndex: MenuIndex): Reading | null {
+export function correctPhrase({ text, segments }: Reading, menuIndex: MenuIndex): Reading | null {
   if (text.length > MAX_PHRASE_LENGTH) {
     return null;
   }
