@@ -41,7 +41,10 @@ export default defineConfig(
   { ignores: ['generated', 'android', 'ios', 'vendor', 'coverage', 'test-results', '**/build', '**/dist'] },
   js.configs.recommended,
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } } },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+  },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.recommended],

@@ -4,7 +4,9 @@ import which from 'which';
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
 function findChromium(): string {
-  const commandPaths = ['chromium', 'chromium-browser', 'google-chrome'].map(name => which.sync(name, { nothrow: true }));
+  const commandPaths = ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
+    which.sync(name, { nothrow: true }),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? commandPaths.find(commandPath => commandPath !== null);
   if (!executablePath) {
     throw new Error('No chromium on PATH. Install it, or set CHROMIUM_PATH to its executable.');

@@ -1,13 +1,18 @@
 import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { fakeBackendPlugin } from './dev/fakeBackendPlugin.ts';
 
 // Libraries ship their browser code as '.web.js'. The app has no platform files of its own.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
 export default defineConfig({
   root: 'dev',
-  plugins: [react(), babel({ plugins: ['react-native-worklets/plugin'], include: [/src.(components|hooks|screens).*\.tsx?$/] })],
+  plugins: [
+    fakeBackendPlugin,
+    react(),
+    babel({ plugins: ['react-native-worklets/plugin'], include: [/src.(components|hooks|screens).*\.tsx?$/] }),
+  ],
   define: { __DEV__: true, global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'], rolldownOptions: { resolve: { extensions } } },

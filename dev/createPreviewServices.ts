@@ -2,6 +2,7 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import manifest from '../generated/content/manifest.json';
 import packUrl from '../generated/content/pack.json?url';
 import { version } from '../package.json';
+import { createHttpBackend } from '../src/adapters/http/createHttpBackend';
 import type { ContentPack } from '../src/domain/content/contentPack';
 import type { EventSource } from '../src/services/EventSource';
 import type { Services } from '../src/services/Services';
@@ -19,6 +20,7 @@ import type { PreviewOptions } from './previewOptions';
 export async function createPreviewServices(options: PreviewOptions): Promise<Services> {
   const { DB, JsStorageDb } = (await initializeSqlite()).oo1;
   const clockOffsetMs = options.time ? options.time.getTime() - Date.now() : 0;
+  const backendMode = options.network === 'offline' ? 'failing' : options.backend;
   return {
     buildSettings: { appVersion: version, platform: 'ios', partnerIds: {} },
     bundledContent: { manifest, loadPack: async () => (await fetch(packUrl)).json() as Promise<ContentPack> },
@@ -50,7 +52,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     },
     CameraView: createSampleCameraView(options.qr),
     DatePicker: BrowserDatePicker,
-    photoPicker: options.photos === 'granted' ? fileChooserPhotoPicker : { pickPhotos: async () => ({ status: 'denied' }) },
+    photoPicker:
+      options.photos === 'granted' ? fileChooserPhotoPicker : { pickPhotos: async () => ({ status: 'denied' }) },
     photoStorage: await createIndexedDbPhotoStorage(),
     textRecognizer: tesseractTextRecognizer,
     qrDecoder: zxingQrDecoder,
@@ -58,6 +61,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
       readText: () => navigator.clipboard.readText(),
       writeText: text => void navigator.clipboard.writeText(text),
     },
+    backend: options.backend === 'none' ? null : createHttpBackend(`/backend/${backendMode}/${clockOffsetMs}`),
     speech: browserSpeech,
     linkOpener: browserLinkOpener,
     haptics: { playEffect: effect => console.info('haptics.playEffect', effect) },

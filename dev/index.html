@@ -13,7 +13,9 @@
       <div class="stage">
         <iframe title="Travel Survival Kit" allow="clipboard-read; clipboard-write"></iframe>
         <aside>
-          <p>Browser preview: the camera, calls, brightness and live data are simulated, and Tesseract reads the photos.</p>
+          <p>
+            Browser preview: the camera, calls, brightness and live data are simulated, and Tesseract reads the photos.
+          </p>
           <label><input type="checkbox" /> Landscape</label>
         </aside>
       </div>

@@ -21,17 +21,25 @@ export const tesseractTextRecognizer: TextRecognizer = {
     workerPromise ??= startWorker();
     const { data } = await (await workerPromise).recognize(canvas, {}, { blocks: true });
     const lines = (data.blocks ?? []).flatMap(block => block.paragraphs).flatMap(paragraph => paragraph.lines);
-    return { status: 'recognized', page: { width: canvas.width, height: canvas.height, lines: lines.map(convertLine) } };
+    return {
+      status: 'recognized',
+      page: { width: canvas.width, height: canvas.height, lines: lines.map(convertLine) },
+    };
   },
 };
 
 async function startWorker(): Promise<Worker> {
-  const worker = await createWorker('chi_sim', OEM.LSTM_ONLY, {
-    workerPath: workerUrl,
-    corePath: coreUrl,
-    langPath: languageUrl.slice(0, languageUrl.lastIndexOf('/')),
-    cacheMethod: 'none',
-  }, 'debug_file /dev/null');
+  const worker = await createWorker(
+    'chi_sim',
+    OEM.LSTM_ONLY,
+    {
+      workerPath: workerUrl,
+      corePath: coreUrl,
+      langPath: languageUrl.slice(0, languageUrl.lastIndexOf('/')),
+      cacheMethod: 'none',
+    },
+    'debug_file /dev/null',
+  );
   await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, preserve_interword_spaces: '1' });
   return worker;
 }

@@ -33,5 +33,7 @@ export function buildCountries(): { countries: Country[]; currencies: Currency[]
 
 function buildCurrency(code: string): Currency {
   const formattedZero = new Intl.NumberFormat('en-US', { style: 'currency', currency: code }).format(0);
-  return { code, name: currencyNames.of(code) ?? code, symbol: formattedZero.slice(0, formattedZero.indexOf('0')) };
+  const symbol = formattedZero.slice(0, formattedZero.indexOf('0'));
+  // In the app, a bare ¥ always means yuan.
+  return { code, name: currencyNames.of(code) ?? code, symbol: code === 'JPY' ? 'JP¥' : symbol };
 }

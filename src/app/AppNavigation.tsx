@@ -5,6 +5,8 @@ import { useServices } from '../hooks/useServices';
 import { useStores } from '../hooks/useStores';
 import { colorsByScheme } from '../theme/colors';
 import { ColorSchemeContext } from '../theme/useColors';
+import { AutomaticRefresh } from './AutomaticRefresh';
+import { PendingCelebration } from './PendingCelebration';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation() {
@@ -32,9 +34,15 @@ export function AppNavigation() {
   );
 
   return (
-    // The dictionary loads after the first screen has rendered.
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => void contentStore.loadDictionary()}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      // The dictionary loads after the first screen has rendered.
+      onReady={() => void contentStore.loadDictionary()}
+    >
       <RootNavigator />
+      <AutomaticRefresh />
+      <PendingCelebration navigationRef={navigationRef} />
     </NavigationContainer>
   );
 }

@@ -1,24 +1,29 @@
-import { AllergyCardScreen } from '../screens/showCard/AllergyCardScreen';
-import { MedicalCardScreen } from '../screens/showCard/MedicalCardScreen';
-import { EditCardScreen } from '../screens/cards/phrases/EditCardScreen';
-import { AddressDetailScreen } from '../screens/cards/addresses/AddressDetailScreen';
-import { EditAddressScreen } from '../screens/cards/addresses/EditAddressScreen';
-import { DestinationsScreen } from '../screens/cards/addresses/DestinationsScreen';
-import { EmergencyPhrasesScreen } from '../screens/emergency/EmergencyPhrasesScreen';
-import { EditContactScreen } from '../screens/emergency/EditContactScreen';
-import { EditMedicalProfileScreen } from '../screens/emergency/EditMedicalProfileScreen';
-import { LostPassportScreen } from '../screens/emergency/LostPassportScreen';
-import { ShowCardScreen } from '../screens/showCard/ShowCardScreen';
-import { DriverModeScreen } from '../screens/showCard/DriverModeScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { useStores } from '../hooks/useStores';
+import { BadgesScreen } from '../screens/badges/BadgesScreen';
+import { AddressDetailScreen } from '../screens/cards/addresses/AddressDetailScreen';
+import { DestinationsScreen } from '../screens/cards/addresses/DestinationsScreen';
+import { EditAddressScreen } from '../screens/cards/addresses/EditAddressScreen';
+import { EditCardScreen } from '../screens/cards/phrases/EditCardScreen';
 import { ChecklistItemScreen } from '../screens/checklist/ChecklistItemScreen';
 import { ChecklistScreen } from '../screens/checklist/ChecklistScreen';
+import { EditContactScreen } from '../screens/emergency/EditContactScreen';
+import { EditMedicalProfileScreen } from '../screens/emergency/EditMedicalProfileScreen';
 import { EmergencyNumbersScreen } from '../screens/emergency/EmergencyNumbersScreen';
+import { EmergencyPhrasesScreen } from '../screens/emergency/EmergencyPhrasesScreen';
+import { LostPassportScreen } from '../screens/emergency/LostPassportScreen';
+import { CheckInDetailScreen } from '../screens/journey/checkIns/CheckInDetailScreen';
+import { CheckInPhotosScreen } from '../screens/journey/checkIns/CheckInPhotosScreen';
+import { EditCheckInScreen } from '../screens/journey/checkIns/EditCheckInScreen';
+import { EditOwnRateScreen } from '../screens/liveInfo/EditOwnRateScreen';
+import { LiveInfoScreen } from '../screens/liveInfo/LiveInfoScreen';
+import { DictionaryScreen } from '../screens/menu/dictionary/DictionaryScreen';
+import { PasteMenuScreen } from '../screens/menu/dictionary/PasteMenuScreen';
 import { DishDetailScreen } from '../screens/menu/DishDetailScreen';
 import { MenuPhotoScreen } from '../screens/menu/MenuPhotoScreen';
 import { MenuResultScreen } from '../screens/menu/MenuResultScreen';
+import { OrderScreen } from '../screens/menu/order/OrderScreen';
 import { ScanHistoryScreen } from '../screens/menu/ScanHistoryScreen';
 import { OffersScreen } from '../screens/offers/OffersScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -29,6 +34,10 @@ import { AboutScreen } from '../screens/settings/AboutScreen';
 import { EditAllergensScreen } from '../screens/settings/EditAllergensScreen';
 import { EditTripScreen } from '../screens/settings/EditTripScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { AllergyCardScreen } from '../screens/showCard/AllergyCardScreen';
+import { DriverModeScreen } from '../screens/showCard/DriverModeScreen';
+import { MedicalCardScreen } from '../screens/showCard/MedicalCardScreen';
+import { ShowCardScreen } from '../screens/showCard/ShowCardScreen';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
@@ -68,6 +77,15 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="EditContact" component={EditContactScreen} />
           <Stack.Screen name="EditMedicalProfile" component={EditMedicalProfileScreen} />
           <Stack.Screen name="LostPassport" component={LostPassportScreen} />
+          <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+          <Stack.Screen name="PasteMenu" component={PasteMenuScreen} />
+          <Stack.Screen name="Order" component={OrderScreen} />
+          <Stack.Screen name="LiveInfo" component={LiveInfoScreen} />
+          <Stack.Screen name="EditOwnRate" component={EditOwnRateScreen} />
+          <Stack.Screen name="EditCheckIn" component={EditCheckInScreen} />
+          <Stack.Screen name="CheckInDetail" component={CheckInDetailScreen} />
+          <Stack.Screen name="CheckInPhotos" component={CheckInPhotosScreen} options={OVERLAY_OPTIONS} />
+          <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="Offers" component={OffersScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="EditTrip" component={EditTripScreen} />

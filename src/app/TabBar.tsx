@@ -1,6 +1,7 @@
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import MapIcon from 'lucide-react-native/icons/map';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import Siren from 'lucide-react-native/icons/siren';
 import { View } from 'react-native';
@@ -43,6 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Icon icon={ScanText} color="onPrimary" size={25} />
         </View>
       </Touchable>
+      {renderTab('Journey', MapIcon)}
       {renderTab('Emergency', Siren, 'danger')}
     </View>
   );
@@ -51,5 +53,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = createThemedStyles(colors => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3, height: 58 },
-  scanButton: { paddingHorizontal: 17, paddingVertical: 10, borderRadius: radii.button, backgroundColor: colors.primary },
+  scanButton: {
+    paddingHorizontal: 17,
+    paddingVertical: 10,
+    borderRadius: radii.button,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -5,11 +5,22 @@ import type { WidgetStorage } from '../services/WidgetStorage';
 import type { Stores } from '../stores/createStores';
 
 export function startReactions(stores: Stores, widgetStorage: WidgetStorage): Unsubscribe {
-  return reaction(
+  const { badgeStore } = stores;
+  const stopUnlockingBadges = reaction(
+    () => badgeStore.counts,
+    // A failed unlock is retried at the next change of the counts, and at the next start.
+    () => void Promise.allSettled([badgeStore.unlockEarnedBadges()]),
+    { fireImmediately: true },
+  );
+  const stopWritingWidgetSnapshot = reaction(
     () => getWidgetSnapshot(stores),
     snapshot => (snapshot ? widgetStorage.writeSnapshot(snapshot) : widgetStorage.deleteSnapshot()),
     { fireImmediately: true, equals: compareStructural },
   );
+  return () => {
+    stopUnlockingBadges();
+    stopWritingWidgetSnapshot();
+  };
 }
 
 function getWidgetSnapshot({ tripStore, checklistStore }: Stores): WidgetSnapshot | null {

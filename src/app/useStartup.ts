@@ -3,7 +3,8 @@ import type { Services } from '../services/Services';
 import { deleteUserData } from './deleteUserData';
 import { startApp, type RunningApp } from './startApp';
 
-type StartupState = { status: 'starting' } | { status: 'failed'; error: unknown } | { status: 'ready'; app: RunningApp };
+type StartupState =
+  { status: 'starting' } | { status: 'failed'; error: unknown } | { status: 'ready'; app: RunningApp };
 
 interface Startup {
   state: StartupState;

@@ -18,7 +18,14 @@ export function DeleteButton({ label = 'Delete', title, message, onDelete }: Del
     <>
       <IconButton icon={Trash} label={label} tone="danger" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmSheet title={title} message={message} confirmLabel="Yes, delete" isDestructive onConfirm={deleteRecord} onClose={() => setIsConfirming(false)} />
+        <ConfirmSheet
+          title={title}
+          message={message}
+          confirmLabel="Yes, delete"
+          isDestructive
+          onConfirm={deleteRecord}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -16,9 +16,21 @@ export function Pager({ index, count, onStep, isVertical }: PagerProps) {
   return (
     count > 1 && (
       <Row gap="md" justify="center" style={isVertical && { flexDirection: 'column' }}>
-        <IconButton icon={ChevronLeft} label="Previous" tone="muted" isDisabled={index === 0} onPress={() => onStep(-1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous"
+          tone="muted"
+          isDisabled={index === 0}
+          onPress={() => onStep(-1)}
+        />
         <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>{`${index + 1} of ${count}`}</Text>
-        <IconButton icon={ChevronRight} label="Next" tone="muted" isDisabled={index === count - 1} onPress={() => onStep(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next"
+          tone="muted"
+          isDisabled={index === count - 1}
+          onPress={() => onStep(1)}
+        />
       </Row>
     )
   );

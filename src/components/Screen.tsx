@@ -3,8 +3,8 @@ import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorRole } from '../theme/colors';
-import { useColors } from '../theme/useColors';
 import { spacing } from '../theme/spacing';
+import { useColors } from '../theme/useColors';
 import { ScrollContent } from './ScrollContent';
 import { TopBar } from './TopBar';
 
@@ -21,7 +21,14 @@ interface ScreenProps {
 }
 
 /** The frame of a screen: background, insets, top bar, scrolling and keyboard avoidance. */
-export function Screen({ topBar, footer, isScrollable = true, refreshControl, background = 'background', children }: ScreenProps) {
+export function Screen({
+  topBar,
+  footer,
+  isScrollable = true,
+  refreshControl,
+  background = 'background',
+  children,
+}: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -33,7 +40,11 @@ export function Screen({ topBar, footer, isScrollable = true, refreshControl, ba
   };
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insetPadding.paddingBottom} style={[styles.body, { backgroundColor: colors[background] }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insetPadding.paddingBottom}
+      style={[styles.body, { backgroundColor: colors[background] }]}
+    >
       <View style={[styles.body, insetPadding]}>
         {topBar ?? (!isTab && <TopBar />)}
         <View style={styles.body}>

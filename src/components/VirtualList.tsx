@@ -1,8 +1,12 @@
+import type { Ref } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '../theme/spacing';
 
 /** A virtualised list with the screen's margins. Put it in a `Screen` with `isScrollable={false}`. */
-export function VirtualList<Item>({ contentContainerStyle, ...listProps }: FlatListProps<Item>) {
+export function VirtualList<Item>({
+  contentContainerStyle,
+  ...listProps
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"

@@ -13,7 +13,8 @@ export function createAddressRepository(database: UserDatabase): RecordRepositor
         ...fields,
         coordinates: lat === null || lng === null || coordinateSystem === null ? null : { lat, lng, coordinateSystem },
       })),
-    saveRecord: (id, { coordinates, ...fields }) => table.saveRecord(id, { ...fields, ...(coordinates ?? NO_COORDINATES) }),
+    saveRecord: (id, { coordinates, ...fields }) =>
+      table.saveRecord(id, { ...fields, ...(coordinates ?? NO_COORDINATES) }),
     deleteRecord: id => table.deleteRecord(id),
   };
 }

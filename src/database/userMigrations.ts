@@ -51,5 +51,25 @@ export const USER_MIGRATIONS: readonly (readonly string[])[] = [
       phone text not null,
       notes text not null
     )`,
+    `create table orderLine (
+      id text primary key,
+      normalizedName text not null,
+      nameZh text not null,
+      nameEn text not null,
+      matchType text not null,
+      ingredientIds text not null,
+      price text not null,
+      quantity integer not null
+    )`,
+    `create table liveSnapshot (cityId text primary key, info text not null, fetchedAt integer not null)`,
+    `create table checkIn (
+      id text primary key,
+      cityId text not null,
+      date text not null,
+      note text not null,
+      photoFileNames text not null,
+      unique (cityId, date)
+    )`,
+    `create table badgeUnlock (badgeId text primary key, unlockedAt integer not null, celebratedAt integer)`,
   ],
 ];

@@ -1,6 +1,7 @@
+import type { CalendarDate } from './calendar/calendarDate';
 import { DEFAULT_ALLERGY_CARD_OPTIONS, type AllergyCardOptions } from './cards/allergyCardOptions';
 import { EMPTY_MEDICAL_PROFILE, type MedicalProfile } from './emergency/medicalProfile';
-import type { CalendarDate } from './calendar/calendarDate';
+import type { OwnRate } from './money/exchangeRate';
 
 /** Single values that the app keeps. Each is stored as JSON under its key, so a changed shape needs a migration. */
 export interface Preferences {
@@ -9,6 +10,8 @@ export interface Preferences {
   residencePermitReminderDismissedFor: CalendarDate | null;
   allergyCardOptions: AllergyCardOptions;
   medicalProfile: MedicalProfile;
+  ownRates: OwnRate[];
+  lastContentCheckAt: number;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -16,4 +19,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   residencePermitReminderDismissedFor: null,
   allergyCardOptions: DEFAULT_ALLERGY_CARD_OPTIONS,
   medicalProfile: EMPTY_MEDICAL_PROFILE,
+  ownRates: [],
+  lastContentCheckAt: 0,
 };

@@ -1,9 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { CardContent } from '../domain/cards/cardContent';
-import type { ContactKind } from '../domain/emergency/emergencyContact';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CardContent } from '../domain/cards/cardContent';
 import type { ChecklistItem } from '../domain/checklist/checklist';
+import type { ContactKind } from '../domain/emergency/emergencyContact';
+import type { CheckIn } from '../domain/journey/checkIn';
 import type { MenuItem } from '../domain/menu/menuItem';
 import type { PhotoFailure } from '../domain/menuScan/menuScan';
 
@@ -18,6 +19,7 @@ export interface CardDeck {
 export type TabParamList = {
   Home: undefined;
   Cards: { section: 'phrases' | 'addresses' } | undefined;
+  Journey: undefined;
   Emergency: undefined;
 };
 
@@ -37,6 +39,9 @@ export type RootStackParamList = {
   MenuResult: { scanId: string; failures?: PhotoFailure[] };
   MenuPhoto: { scanId: string; pageIndex: number };
   DishDetail: { item: MenuItem };
+  Dictionary: undefined;
+  PasteMenu: { text?: string };
+  Order: undefined;
 
   ShowCard: CardDeck;
   DriverMode: CardDeck;
@@ -53,6 +58,14 @@ export type RootStackParamList = {
   EditMedicalProfile: undefined;
   LostPassport: undefined;
 
+  LiveInfo: undefined;
+  EditOwnRate: { currencyCode: string };
+
+  EditCheckIn: { checkInId?: string };
+  CheckInDetail: { checkInId: string };
+  CheckInPhotos: { checkIn: CheckIn; initialIndex: number };
+  Badges: undefined;
+
   Offers: undefined;
   Settings: undefined;
   EditTrip: undefined;
@@ -61,7 +74,10 @@ export type RootStackParamList = {
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
-export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<BottomTabScreenProps<TabParamList, Name>, ScreenProps<'Tabs'>>;
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Tabs'>
+>;
 export type StackNavigation = NativeStackNavigationProp<RootStackParamList>;
 
 declare global {

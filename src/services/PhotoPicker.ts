@@ -5,8 +5,7 @@ export interface PhotoPickerOptions {
 }
 
 export type PhotoPickerResult =
-  | { status: 'picked'; photoUris: [string, ...string[]] }
-  | { status: 'cancelled' | 'denied' | 'failed' };
+  { status: 'picked'; photoUris: [string, ...string[]] } | { status: 'cancelled' | 'denied' | 'failed' };
 
 export interface PhotoPicker {
   /** Picked photos are temporary files. Never rejects. */

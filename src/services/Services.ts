@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Backend } from './Backend';
 import type { BuildSettings } from './BuildSettings';
 import type { BundledContent } from './BundledContent';
 import type { CameraPermission, CameraViewProps } from './Camera';
@@ -44,4 +45,6 @@ export interface Services {
   display: Display;
   linkOpener: LinkOpener;
   widgetStorage: WidgetStorage;
+  /** Null in a build with no `backendUrl`. */
+  backend: Backend | null;
 }

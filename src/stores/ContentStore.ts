@@ -2,11 +2,13 @@ import { computed, makeObservable, observable, observableRef, runInAction } from
 import type { ContentRepository } from '../database/ContentRepository';
 import type { City } from '../domain/cities/city';
 import { guideSchema, type ContentPack, type Guide } from '../domain/content/contentPack';
+import { buildDishSearchIndex, type DishSearchIndex } from '../domain/dishSearch/buildDishSearchIndex';
 import { buildMenuIndex, type MenuIndex } from '../domain/menu/buildMenuIndex';
 import { dictionarySchema } from '../domain/menu/dictionary';
 import type { Services } from '../services/Services';
 
-export type DictionaryState = { status: 'loading' | 'failed' } | { status: 'ready'; menuIndex: MenuIndex };
+export type DictionaryState =
+  { status: 'loading' | 'failed' } | { status: 'ready'; menuIndex: MenuIndex; searchIndex: DishSearchIndex };
 
 /** The installed content pack. */
 export class ContentStore {
@@ -37,6 +39,15 @@ export class ContentStore {
     return new Map(this.guide.cities.map(city => [city.id, city]));
   }
 
+  /** A row that refers to a city which is no longer in the pack is kept, under a general name. */
+  getCityName(cityId: string): string {
+    return this.citiesById.get(cityId)?.nameEn ?? 'China';
+  }
+
+  getCurrencySymbol(currencyCode: string): string {
+    return this.guide.currencies.find(currency => currency.code === currencyCode)?.symbol ?? `${currencyCode} `;
+  }
+
   async loadGuide(): Promise<void> {
     await this.readGuide().catch(() => this.rebuildFromBundle());
   }
@@ -46,10 +57,17 @@ export class ContentStore {
     try {
       const tables = await readDictionary().catch(() => this.rebuildFromBundle().then(readDictionary));
       const menuIndex = buildMenuIndex(tables);
-      runInAction(() => (this.dictionary = { status: 'ready', menuIndex }));
+      const searchIndex = buildDishSearchIndex(menuIndex, this.guide.popularDishIds);
+      runInAction(() => (this.dictionary = { status: 'ready', menuIndex, searchIndex }));
     } catch {
       runInAction(() => (this.dictionary = { status: 'failed' }));
     }
+  }
+
+  async installPack(pack: ContentPack): Promise<void> {
+    await this.writePack(pack);
+    await this.loadGuide();
+    await this.loadDictionary();
   }
 
   /** Installs the bundled pack first when it is newer than the installed one, or of another format. */

@@ -86,13 +86,10 @@ export class MenuScanStore {
     return { scanId, failures };
   }
 
-  /** Resolves to the ID of the new scan. */
-  async scanText(pastedText: string): Promise<string> {
+  async scanText(scanId: string, pastedText: string): Promise<void> {
     const { text } = pastedMenuSchema.parse({ text: pastedText });
     const lines = text.split(/[\r\n\u2028\u2029]+/).map(lineText => ({ text: lineText }));
-    const scanId = createId();
     await this.appendPages(scanId, [{ photoFileName: null, width: 0, height: 0, lines }]);
-    return scanId;
   }
 
   async deleteScan(scanId: string): Promise<void> {

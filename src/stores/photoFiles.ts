@@ -1,19 +1,27 @@
 import type { PhotoStorage } from '../services/PhotoStorage';
 
-/** Copies `sourceUris` into storage, then calls `saveRecord`. If any step fails, it deletes the copies and rejects. */
+/**
+ * Copies `sourceUris` into storage and passes their file names to `saveRecord`, with null for a failed copy.
+ * If `saveRecord` rejects, the copies are deleted.
+ */
 export async function saveWithPhotos(
   photoStorage: PhotoStorage,
   sourceUris: readonly string[],
-  saveRecord: (fileNames: string[]) => Promise<void>,
-): Promise<void> {
-  const fileNames: string[] = [];
+  saveRecord: (fileNames: (string | null)[]) => Promise<void>,
+): Promise<(string | null)[]> {
+  const fileNames: (string | null)[] = [];
+  // One at a time, because each copy decodes a whole photo in memory.
+  for (const sourceUri of sourceUris) {
+    fileNames.push(await photoStorage.importPhoto(sourceUri).catch(() => null));
+  }
   try {
-    for (const sourceUri of sourceUris) {
-      fileNames.push(await photoStorage.importPhoto(sourceUri));
-    }
     await saveRecord(fileNames);
+    return fileNames;
   } catch (error) {
-    await deletePhotos(photoStorage, fileNames);
+    await deletePhotos(
+      photoStorage,
+      fileNames.filter(fileName => fileName !== null),
+    );
     throw error;
   }
 }

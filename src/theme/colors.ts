@@ -28,6 +28,7 @@ const lightColors = {
   photoOverlay: 'rgba(0, 0, 0, 0.62)',
   /** The top of the mountain header. */
   sky: '#093F3B',
+  weatherFill: '#26668A',
   photoBackground: '#121110',
   scrim: 'rgba(8, 16, 15, 0.5)',
   shadow: 'rgba(60, 48, 20, 0.07)',
@@ -58,7 +59,11 @@ export const colorsByScheme: Record<ColorScheme, Colors> = {
     warningContainer: '#352A10',
     spice: '#F08A3C',
     sky: '#091A20',
+    weatherFill: '#1A4660',
     scrim: 'rgba(0, 0, 0, 0.66)',
     shadow: 'rgba(0, 0, 0, 0.2)',
   },
 };
+
+/** The six bands of the US air quality index, from good to hazardous. */
+export const AIR_QUALITY_COLORS = ['#4DA66C', '#DDB021', '#E58128', '#CC3A2E', '#85489C', '#7A2433'] as const;

@@ -7,7 +7,10 @@ import { ColorSchemeContext } from './useColors';
 export function createThemedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   buildStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = { light: StyleSheet.create(buildStyles(colorsByScheme.light)), dark: StyleSheet.create(buildStyles(colorsByScheme.dark)) };
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(colorsByScheme.light)),
+    dark: StyleSheet.create(buildStyles(colorsByScheme.dark)),
+  };
   return function useStyles() {
     return stylesByScheme[useContext(ColorSchemeContext)];
   };

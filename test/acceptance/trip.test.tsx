@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices';
 import { launchApp, renderApp } from '../support/renderApp';
-import { chooseDate, emitDeviceEvent, enterText, pressButton, pressControl, pressTab, restartApp } from '../support/userActions';
+import {
+  chooseDate,
+  emitDeviceEvent,
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+  restartApp,
+} from '../support/userActions';
 
 const BUSINESS_TRIP = { type: 'business', arrivalDate: '2027-01-19' };
 

@@ -12,10 +12,18 @@ test('menu scan', async ({ page }) => {
   await captureScreen(page, 'scan-photo');
   await clickControl(page, 'On the photo: Kung Pao');
   await captureScreen(page, 'dish-detail', { isDense: true });
+  await clickControl(page, 'Show to server');
+  await captureScreen(page, 'dish-question-card');
+  await clickControl(page, 'Close');
   await clickControl(page, 'Back');
   await clickControl(page, 'Close');
-  await page.getByText('老板私房虾').evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await clickControl(page, 'Unknown', 'tab');
+  await clickControl(page, 'Translate');
+  await clickControl(page, 'Other text');
   await captureScreen(page, 'scan-result-unmatched', { isDense: true });
+  await clickControl(page, 'Search dictionary');
+  await clickControl(page, 'Scanned menus');
+  await captureScreen(page, 'scan-history');
 });
 
 test('menu scan failures', async ({ page }) => {

@@ -24,7 +24,11 @@ export async function openPreview(page: Page, options: Record<string, string> = 
 }
 
 /** Clicks the topmost control whose name contains `name`. */
-export async function clickControl(page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+export async function clickControl(
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+) {
   await page.getByRole(role, { name }).last().click();
 }
 
@@ -40,4 +44,8 @@ export function getVisibleText(page: Page, text: string | RegExp) {
 
 export async function waitForText(page: Page, text: string | RegExp) {
   await expect(getVisibleText(page, text)).toBeVisible();
+}
+
+export async function fillField(page: Page, label: string, text: string) {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }

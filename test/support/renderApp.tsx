@@ -4,7 +4,10 @@ import { App } from '../../src/app/App';
 import { startApp } from '../../src/app/startApp';
 import { createTestServices } from './createTestServices';
 
-const WINDOW_METRICS = { frame: { x: 0, y: 0, width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } };
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
 
 /** Renders the whole app past onboarding. `seedData` first writes through the real stores. */
 export async function renderApp({ services = createTestServices(), trip = {}, seedData = undefined } = {}) {
@@ -18,7 +21,11 @@ export async function renderApp({ services = createTestServices(), trip = {}, se
 /** Renders the whole app on whatever `services` holds: a fresh install by default. */
 export async function launchApp(services = createTestServices()) {
   // The app's own provider inherits these metrics, which a phone reports natively.
-  await render(<SafeAreaProvider initialMetrics={WINDOW_METRICS}><App services={services} /></SafeAreaProvider>);
+  await render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
   await flushPromises();
   return services;
 }

@@ -1,5 +1,7 @@
 import { AppState, Linking, Platform } from 'react-native';
+import { backendUrl } from '../../../build-settings.json';
 import type { Services } from '../../services/Services';
+import { createHttpBackend } from '../http/createHttpBackend';
 import { buildSettings } from './buildSettings';
 import { bundledContent } from './bundledContent';
 import { cameraPermission } from './camera/cameraPermission';
@@ -48,5 +50,6 @@ export function createNativeServices(): Services {
     display: NativeScreenBrightness,
     linkOpener,
     widgetStorage,
+    backend: backendUrl.trim() === '' ? null : createHttpBackend(backendUrl),
   };
 }

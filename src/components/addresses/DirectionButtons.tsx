@@ -33,7 +33,9 @@ export function DirectionButtons({ target, onShowToDriver, isCompact }: Directio
 
   async function startNavigation() {
     const allLinks = listMapLinks(target, buildSettings.platform);
-    const availability = await Promise.all(allLinks.map(async ({ probeUrl }) => !probeUrl || linkOpener.canOpenUrl(probeUrl)));
+    const availability = await Promise.all(
+      allLinks.map(async ({ probeUrl }) => !probeUrl || linkOpener.canOpenUrl(probeUrl)),
+    );
     const links = allLinks.filter((_link, index) => availability[index]);
     if (links.length > 1) {
       setSheet({ kind: 'mapChoice', links });
@@ -51,7 +53,12 @@ export function DirectionButtons({ target, onShowToDriver, isCompact }: Directio
         <Sheet title="Navigate with" onClose={() => setSheet(null)}>
           <RowGroup>
             {sheet.links.map(link => (
-              <ListRow key={link.appId} leading={<IconTile icon={Navigation} />} title={link.appName} onPress={() => void openMapLink(link)} />
+              <ListRow
+                key={link.appId}
+                leading={<IconTile icon={Navigation} />}
+                title={link.appName}
+                onPress={() => void openMapLink(link)}
+              />
             ))}
           </RowGroup>
         </Sheet>
@@ -70,5 +77,5 @@ export function DirectionButtons({ target, onShowToDriver, isCompact }: Directio
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, maxWidth: '100%' },
+  button: { flexGrow: 1 },
 });

@@ -5,4 +5,9 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import type { AddressType } from '../../domain/addresses/address';
 import type { IconComponent } from '../Icon';
 
-export const ADDRESS_ICONS: Record<AddressType, IconComponent> = { hotel: Hotel, office: Briefcase, restaurant: Utensils, other: MapPin };
+export const ADDRESS_ICONS: Record<AddressType, IconComponent> = {
+  hotel: Hotel,
+  office: Briefcase,
+  restaurant: Utensils,
+  other: MapPin,
+};

@@ -20,7 +20,11 @@ const APPEARANCES = {
 };
 
 /** The banner across the top of a dish's card. Nothing for an exact dish with no warning. */
-export const StatusBanner = observer(function StatusBanner({ item }: { item: Pick<MenuItem, 'ingredients' | 'matchType'> }) {
+export const StatusBanner = observer(function StatusBanner({
+  item,
+}: {
+  item: Pick<MenuItem, 'ingredients' | 'matchType'>;
+}) {
   const colors = useColors();
   const { trip } = useStores().tripStore;
   const status = getAllergenStatus(item, trip);

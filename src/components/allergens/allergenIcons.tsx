@@ -40,7 +40,14 @@ function createOutlineIcon(outline: string): IconComponent {
   return function OutlineIcon({ size, color, strokeWidth }) {
     return (
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={outline} fill="none" stroke={color} strokeWidth={strokeWidth} strokeLinecap="round" strokeLinejoin="round" />
+        <Path
+          d={outline}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
       </Svg>
     );
   };

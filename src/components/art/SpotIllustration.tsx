@@ -14,7 +14,11 @@ export function SpotIllustration({ icon }: { icon: IconComponent }) {
       <Svg width={168} height={156} viewBox="0 0 168 156">
         <Circle cx={84} cy={76} r={72} fill={colors.primaryContainer} />
         <Circle cx={137} cy={28} r={16} fill={colors.accent} />
-        <Path d="M72 130C102 126 110 58 126 58C138 58 143 84 152 99A72 72 0 0 1 84 148Z" fill="#5A9FC4" opacity={0.75} />
+        <Path
+          d="M72 130C102 126 110 58 126 58C138 58 143 84 152 99A72 72 0 0 1 84 148Z"
+          fill="#5A9FC4"
+          opacity={0.75}
+        />
         <Path d="M17 102C25 92 29 76 39 76C56 76 62 122 100 122Q120 122 139 122A72 72 0 0 1 17 102Z" fill="#63C7A6" />
         <Path d="M30 124C52 114 70 130 92 128S126 110 144 116A72 72 0 0 1 30 124Z" fill="#167566" />
       </Svg>

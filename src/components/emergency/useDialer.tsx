@@ -38,7 +38,11 @@ export function useDialer(): Dialer {
       <Sheet title="Call this number" onClose={() => setUndialedNumber(null)}>
         <Text color="textSecondary">The call did not start on this device. Dial it on any phone nearby.</Text>
         <Card>
-          <Text selectable variant={undialedNumber.length > MAX_SHORT_NUMBER_LENGTH ? 'title' : 'display'} align="center">
+          <Text
+            selectable
+            variant={undialedNumber.length > MAX_SHORT_NUMBER_LENGTH ? 'title' : 'display'}
+            align="center"
+          >
             {undialedNumber}
           </Text>
         </Card>

@@ -20,7 +20,14 @@ export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFie
     <Field {...fieldProps}>
       <Row canWrap>
         {options.map(({ value, label, icon }) => (
-          <Chip key={label} role="radio" label={label} icon={icon} isSelected={value === field.value} onPress={() => field.onChange(value)} />
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            icon={icon}
+            isSelected={value === field.value}
+            onPress={() => field.onChange(value)}
+          />
         ))}
       </Row>
     </Field>

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useWrite } from '../../hooks/useWrite';
 import { Button } from '../Button';
@@ -15,6 +15,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   pristineFooter?: ReactNode;
   /** Receives the validated values. The screen closes when it resolves, and keeps the input when it rejects. */
   onSave: (values: Output) => Promise<unknown>;
+  /** Leaves the screen after a save or a delete. The default goes back. */
+  onFinish?: () => void;
   /** Adds a delete button with a confirm step. */
   deletion?: Deletion;
   children: ReactNode;
@@ -22,19 +24,20 @@ interface FormScreenProps<Values extends FieldValues, Output> {
 
 /** A screen that edits one record, and asks before unsaved changes are lost. */
 export function FormScreen<Values extends FieldValues, Output>(props: FormScreenProps<Values, Output>) {
-  const { form, saveLabel = 'Save', pristineFooter, onSave, deletion, children } = props;
+  const { form, saveLabel = 'Save', pristineFooter, onSave, onFinish, deletion, children } = props;
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [isFinished, setIsFinished] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  const leaveScreen = useEffectEvent(onFinish ?? (() => navigation.goBack()));
   // An effect, so that the render which lifts `usePreventRemove` comes first.
   useEffect(() => {
     if (isFinished) {
-      navigation.goBack();
+      leaveScreen();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished]);
 
   const saveRecord = useWrite(
     form.handleSubmit(async values => {

@@ -20,7 +20,13 @@ export function PhoneField<Values extends FieldValues, Output>(props: PhoneField
       {entries.length > 1 && (
         <Row canWrap>
           {entries.map(({ phone, fieldText }, index) => (
-            <Button key={index} label={`Use ${phone}`} tone="primary" isCompact onPress={() => field.onChange(fieldText)} />
+            <Button
+              key={index}
+              label={`Use ${phone}`}
+              tone="primary"
+              isCompact
+              onPress={() => field.onChange(fieldText)}
+            />
           ))}
         </Row>
       )}

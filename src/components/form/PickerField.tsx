@@ -33,7 +33,11 @@ export function PickerField({ icon, valueText, placeholder, renderPicker, onClea
   return (
     <Field {...fieldProps}>
       <View style={[fieldStyles.box, fieldProps.error !== undefined && fieldStyles.invalid]}>
-        <Touchable aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`} onPress={openPicker} style={styles.button}>
+        <Touchable
+          aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`}
+          onPress={openPicker}
+          style={styles.button}
+        >
           <Icon icon={icon} color="primary" />
           <Text variant="rowText" color={valueText === undefined ? 'textSecondary' : 'text'} style={styles.value}>
             {valueText ?? placeholder}

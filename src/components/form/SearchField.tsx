@@ -1,6 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { MAX_QUERY_LENGTH } from '../../domain/search/searchText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Input } from './Input';
@@ -21,7 +20,6 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
       placeholder={label}
       value={value}
       onChangeText={onChange}
-      maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

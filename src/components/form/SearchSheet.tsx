@@ -22,7 +22,14 @@ interface SearchSheetProps<Id> {
 }
 
 /** Picks one option from a long, searchable list. */
-export function SearchSheet<Id extends string>({ title, searchLabel, options, selectedId, onSelect, onClose }: SearchSheetProps<Id>) {
+export function SearchSheet<Id extends string>({
+  title,
+  searchLabel,
+  options,
+  selectedId,
+  onSelect,
+  onClose,
+}: SearchSheetProps<Id>) {
   function selectOption(id: Id) {
     onClose();
     onSelect(id);

@@ -22,7 +22,14 @@ export function SearchableRows<Item extends { id: string }>(props: SearchableRow
   // The rows render after the keystroke has been shown.
   const deferredQuery = useDeferredValue(query);
   const rows = useMemo(
-    () => <VirtualRowGroup items={searchItems(deferredQuery)} getKey={item => item.id} renderRow={renderRow} emptyState={<NoMatchesState />} />,
+    () => (
+      <VirtualRowGroup
+        items={searchItems(deferredQuery)}
+        getKey={item => item.id}
+        renderRow={renderRow}
+        emptyState={<NoMatchesState />}
+      />
+    ),
     [searchItems, deferredQuery, renderRow],
   );
   return (

@@ -26,7 +26,11 @@ export const TripDateFields = observer(function TripDateFields({ value, onChange
         onChange={departureDate => onChange({ departureDate })}
         onClear={() => onChange({ departureDate: null })}
       />
-      <CityField label={hasArrived ? 'Current city' : 'First city'} cityId={value.cityId} onChange={cityId => onChange({ cityId })} />
+      <CityField
+        label={hasArrived ? 'Current city' : 'First city'}
+        cityId={value.cityId}
+        onChange={cityId => onChange({ cityId })}
+      />
     </>
   );
 });

@@ -10,7 +10,12 @@ import type { TripFieldsProps } from './TripFieldsProps';
 export const TripOriginFields = observer(function TripOriginFields({ value, onChange }: TripFieldsProps) {
   const { countries, currencies } = useStores().contentStore.guide;
   const countryOptions = useMemo(
-    () => countries.map(({ code, nameEn, nameZh, aliases }) => ({ id: code, title: nameEn, keywords: [nameZh, ...aliases] })),
+    () =>
+      countries.map(({ code, nameEn, nameZh, aliases }) => ({
+        id: code,
+        title: nameEn,
+        keywords: [nameZh, ...aliases],
+      })),
     [countries],
   );
   const currencyOptions = useMemo(

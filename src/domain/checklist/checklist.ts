@@ -21,7 +21,17 @@ export const checklistTemplateItemSchema = z.object({
   mistake: z.string().min(1),
   /** The part of the app that helps with the item. */
   feature: z
-    .enum(['visaHint', 'offers', 'allergyCard', 'medicalCard', 'embassy', 'insurance', 'addresses', 'phrases', 'liveInfo'])
+    .enum([
+      'visaHint',
+      'offers',
+      'allergyCard',
+      'medicalCard',
+      'embassy',
+      'insurance',
+      'addresses',
+      'phrases',
+      'liveInfo',
+    ])
     .nullable(),
 });
 

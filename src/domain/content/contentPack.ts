@@ -1,8 +1,9 @@
-import { phraseSchema } from '../cards/phrase';
-import { destinationSchema } from '../addresses/destination';
 import { z } from 'zod';
+import { destinationSchema } from '../addresses/destination';
+import { phraseSchema } from '../cards/phrase';
 import { checklistTemplateItemSchema } from '../checklist/checklist';
 import { citySchema } from '../cities/city';
+import { cityTipSchema } from '../cities/cityTip';
 import { dictionarySchema } from '../menu/dictionary';
 import { countrySchema, currencySchema } from '../trip/country';
 import { visaRuleSchema } from '../trip/visaRule';
@@ -19,6 +20,8 @@ export const guideSchema = z.object({
   visaRules: z.array(visaRuleSchema),
   phrases: z.array(phraseSchema),
   destinations: z.array(destinationSchema),
+  cityTips: z.array(cityTipSchema),
+  popularDishIds: z.array(z.string()),
 });
 
 const contentVersionSchema = z.object({ formatVersion: z.int().positive(), version: z.int().positive() });

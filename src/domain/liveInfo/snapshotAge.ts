@@ -18,6 +18,12 @@ export function getAsOfTimestamp({ info, fetchedAt }: LiveSnapshot): number {
   return Math.min(Date.parse(info.time), fetchedAt);
 }
 
+export function sortNewestFirst(snapshots: Iterable<LiveSnapshot>): LiveSnapshot[] {
+  return Array.from(snapshots).sort(
+    (first, second) => getAsOfTimestamp(second) - getAsOfTimestamp(first) || second.fetchedAt - first.fetchedAt,
+  );
+}
+
 export function isStale(snapshot: LiveSnapshot, now: number): boolean {
   return getAgeMs(getAsOfTimestamp(snapshot), now) > STALE_AGE_MS;
 }

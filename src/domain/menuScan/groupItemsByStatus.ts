@@ -11,7 +11,10 @@ const FILTER_BY_STATUS: Record<AllergenStatus, StatusFilter> = {
   notListed: 'other',
 };
 
-export function groupItemsByStatus(items: MenuItem[], restrictions: FoodRestrictions): Record<StatusFilter, MenuItem[]> {
+export function groupItemsByStatus(
+  items: MenuItem[],
+  restrictions: FoodRestrictions,
+): Record<StatusFilter, MenuItem[]> {
   const groups: Record<StatusFilter, MenuItem[]> = { all: items, flagged: [], unknown: [], other: [] };
   for (const item of items) {
     groups[FILTER_BY_STATUS[getAllergenStatus(item, restrictions)]].push(item);

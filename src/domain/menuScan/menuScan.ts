@@ -13,7 +13,7 @@ export interface MenuScan {
 
 /** A scan keeps the recognised lines, not the matches, so a better dictionary improves old scans. */
 export interface MenuScanPage extends RecognizedPage {
-  /** Null for pasted text, whose `width` and `height` are 0. */
+  /** Null for pasted text, and when the photo could not be copied. */
   photoFileName: string | null;
 }
 

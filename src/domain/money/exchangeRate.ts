@@ -1,6 +1,6 @@
 import Big, { type BigSource } from 'big.js';
 import type { LiveSnapshot } from '../liveInfo/liveInfo';
-import { getAsOfTimestamp } from '../liveInfo/snapshotAge';
+import { sortNewestFirst } from '../liveInfo/snapshotAge';
 import { formatDecimal } from './formatMoney';
 
 /** A rate that the user typed. */
@@ -23,8 +23,7 @@ export function findExchangeRate(
   if (ownRate?.currencyCode === currencyCode) {
     return { ...ownRate, source: 'own' };
   }
-  const cnyPerUnit = Array.from(snapshots)
-    .sort((first, second) => getAsOfTimestamp(second) - getAsOfTimestamp(first) || second.fetchedAt - first.fetchedAt)
+  const cnyPerUnit = sortNewestFirst(snapshots)
     .map(({ info }) => (currencyCode === 'USD' ? info.usdCny : info.cnyRates?.[currencyCode]))
     .find(rate => rate !== undefined);
   return cnyPerUnit === undefined ? null : { currencyCode, cnyPerUnit, source: 'provider' };
@@ -45,6 +44,11 @@ export function formatRate({ currencyCode, cnyPerUnit }: ExchangeRate): string {
   const cnyText = formatRateValue(new Big(cnyPerUnit));
   const unitText = formatRateValue(new Big(1).div(cnyPerUnit));
   return `1 ${currencyCode} = ${cnyText} CNY · 1 CNY = ${unitText} ${currencyCode}`;
+}
+
+/** Yuan for one unit, to three significant digits: "¥7.23", "¥0.0478". */
+export function formatShortRate({ cnyPerUnit }: ExchangeRate): string {
+  return `¥${formatDecimal(cnyPerUnit, Math.max(2, 2 - new Big(cnyPerUnit).e))}`;
 }
 
 /** Keeps at least four significant digits. `value.e` is the decimal exponent. */

@@ -1,3 +1,5 @@
+import { formatDecimal } from '../money/formatMoney';
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatDecimal(count, 0)} ${count === 1 ? singular : plural}`;
 }

@@ -30,7 +30,12 @@ export function CardsScreen({ navigation, route }: TabScreenProps<'Cards'>) {
     section === 'phrases' ? (
       <IconButton icon={Plus} label="New card" tone="primaryFill" onPress={() => navigation.navigate('EditCard', {})} />
     ) : (
-      <IconButton icon={Plus} label="New address" tone="primaryFill" onPress={() => navigation.navigate('EditAddress', {})} />
+      <IconButton
+        icon={Plus}
+        label="New address"
+        tone="primaryFill"
+        onPress={() => navigation.navigate('EditAddress', {})}
+      />
     );
   return (
     <Screen isScrollable={false}>
@@ -53,7 +58,11 @@ export function CardsScreen({ navigation, route }: TabScreenProps<'Cards'>) {
             <TextButton label="Cancel" onPress={() => setQuery(null)} />
           </Row>
         )}
-        <SegmentedControl options={SECTIONS} value={section} onChange={value => navigation.setParams({ section: value })} />
+        <SegmentedControl
+          options={SECTIONS}
+          value={section}
+          onChange={value => navigation.setParams({ section: value })}
+        />
       </Column>
       {section === 'phrases' ? <PhraseList query={deferredQuery} /> : <AddressList query={deferredQuery} />}
     </Screen>

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChineseText } from '../../components/ChineseText';
-import { Button } from '../../components/Button';
-import Check from 'lucide-react-native/icons/check';
 import { Column } from '../../components/Column';
 import { Divider } from '../../components/Divider';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
-import { Tag } from '../../components/Tag';
+import { Paragraph } from '../../components/Paragraph';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { Text } from '../../components/Text';
+import { Tag } from '../../components/Tag';
 import { checklistNotesSchema } from '../../domain/checklist/checklist';
 import { useStores } from '../../hooks/useStores';
 import { useToggleChecklistItem } from '../../hooks/useToggleChecklistItem';
@@ -29,12 +29,29 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
     defaultValues: { notes: checklistStore.getNotes(item.id) },
   });
   return (
-    <FormScreen form={form} saveLabel="Save notes" pristineFooter={<Button label={isDone ? 'Mark as not done' : 'Mark as done'} tone={isDone ? 'primary' : 'primaryFill'} onPress={toggleItem} />} onSave={({ notes }) => checklistStore.saveNotes(item.id, notes)}>
+    <FormScreen
+      form={form}
+      saveLabel="Save notes"
+      pristineFooter={
+        <Button
+          label={isDone ? 'Mark as not done' : 'Mark as done'}
+          tone={isDone ? 'primary' : 'primaryFill'}
+          onPress={toggleItem}
+        />
+      }
+      onSave={({ notes }) => checklistStore.saveNotes(item.id, notes)}
+    >
       <Column gap="xs">
         <ScreenTitle title={item.titleEn} />
         <ChineseText color="textSecondary">{item.titleZh}</ChineseText>
       </Column>
-      {isDone ? <Column align="flex-start"><Tag icon={Check} label="Done" tone="primary" /></Column> : <ChecklistTags item={item} />}
+      {isDone ? (
+        <Column align="flex-start">
+          <Tag icon={Check} label="Done" tone="primary" />
+        </Column>
+      ) : (
+        <ChecklistTags item={item} />
+      )}
       <Card>
         <Paragraph title="What to do" text={item.instruction} />
         <Divider />
@@ -43,18 +60,13 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
         <Paragraph title="The usual mistake" text={item.mistake} />
       </Card>
       {item.feature && <FeatureLink feature={item.feature} />}
-      <TextField control={form.control} name="notes" label="Notes" placeholder="A reference number, a reminder…" multiline />
+      <TextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        placeholder="A reference number, a reminder…"
+        multiline
+      />
     </FormScreen>
   );
 });
-
-function Paragraph({ title, text }: { title: string; text: string }) {
-  return (
-    <Column gap="xs">
-      <Text role="heading" variant="overline" color="primary">
-        {title}
-      </Text>
-      <Text selectable>{text}</Text>
-    </Column>
-  );
-}

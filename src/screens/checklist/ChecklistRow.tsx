@@ -24,7 +24,13 @@ export const ChecklistRow = observer(function ChecklistRow({ item }: { item: Che
   const openDetail = () => navigation.navigate('ChecklistItem', { item });
   return (
     <Row align="flex-start" style={styles.row}>
-      <Touchable role="checkbox" aria-checked={isDone} onPress={toggleItem} onLongPress={openDetail} style={styles.checkbox}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isDone}
+        onPress={toggleItem}
+        onLongPress={openDetail}
+        style={styles.checkbox}
+      >
         <CheckMark isChecked={isDone} />
         <Column flex={1} gap="xs">
           <Column>

@@ -15,7 +15,13 @@ export const ChecklistTags = observer(function ChecklistTags({ item }: { item: C
   return (
     (due !== null || item.isBlocking) && (
       <Row gap="xs" canWrap>
-        {due && <Tag icon={due.isOverdue ? ClockAlert : Calendar} label={due.label} tone={due.isOverdue ? 'danger' : 'neutral'} />}
+        {due && (
+          <Tag
+            icon={due.isOverdue ? ClockAlert : Calendar}
+            label={due.label}
+            tone={due.isOverdue ? 'danger' : 'neutral'}
+          />
+        )}
         {item.isBlocking && <Tag icon={Lock} label="Blocking" tone="warning" />}
       </Row>
     )

@@ -17,12 +17,32 @@ export function FeatureLink({ feature }: { feature: NonNullable<ChecklistItem['f
       return <Button label="Open my medical card" tone="primary" onPress={() => navigation.navigate('MedicalCard')} />;
     case 'embassy':
     case 'insurance':
-      return <Button label="Save the number" tone="primary" onPress={() => navigation.navigate('EditContact', { kind: feature })} />;
+      return (
+        <Button
+          label="Save the number"
+          tone="primary"
+          onPress={() => navigation.navigate('EditContact', { kind: feature })}
+        />
+      );
     case 'addresses':
-      return <Button label="Save an address" tone="primary" onPress={() => navigation.navigate('EditAddress', { isImporting: true })} />;
+      return (
+        <Button
+          label="Save an address"
+          tone="primary"
+          onPress={() => navigation.navigate('EditAddress', { isImporting: true })}
+        />
+      );
     case 'phrases':
-      return <Button label="See the taxi cards" tone="primary" onPress={() => navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'phrases' } }, { pop: true })} />;
-    default:
-      return null;
+      return (
+        <Button
+          label="See the taxi cards"
+          tone="primary"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'phrases' } }, { pop: true })
+          }
+        />
+      );
+    case 'liveInfo':
+      return <Button label="Open the converter" tone="primary" onPress={() => navigation.navigate('LiveInfo')} />;
   }
 }

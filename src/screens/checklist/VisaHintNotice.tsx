@@ -11,7 +11,9 @@ export const VisaHintNotice = observer(function VisaHintNotice() {
   const navigation = useNavigation();
   const { contentStore, deviceStore, tripStore } = useStores();
   if (tripStore.trip.nationality === null) {
-    return <Button label="Add your nationality for a hint" tone="primary" onPress={() => navigation.navigate('EditTrip')} />;
+    return (
+      <Button label="Add your nationality for a hint" tone="primary" onPress={() => navigation.navigate('EditTrip')} />
+    );
   }
   const hint = getVisaHint(tripStore.trip, contentStore.guide.visaRules, deviceStore.today);
   return (

@@ -20,7 +20,10 @@ export const ContactSection = observer(function ContactSection() {
   const callableHotel = hotel?.phone && !contacts.some(contact => contact.phone === hotel.phone) ? hotel : undefined;
   const coveredKinds = ['other', callableHotel?.type, ...contacts.map(contact => contact.kind)];
   return (
-    <Section title="My contacts" accessory={<TextButton label="Add" onPress={() => navigation.navigate('EditContact', { kind: 'other' })} />}>
+    <Section
+      title="My contacts"
+      accessory={<TextButton label="Add" onPress={() => navigation.navigate('EditContact', { kind: 'other' })} />}
+    >
       <RowGroup>
         {contacts.map(({ id, kind, name, phone, notes }) => (
           <ListRow

@@ -28,7 +28,13 @@ export const EditContactScreen = observer(function EditContactScreen({ route }: 
     <FormScreen
       form={form}
       onSave={saveRecord}
-      deletion={contact && { title: 'Delete this contact?', message: `“${contact.name}” is removed from Emergency.`, onDelete: deleteRecord }}
+      deletion={
+        contact && {
+          title: 'Delete this contact?',
+          message: `“${contact.name}” is removed from Emergency.`,
+          onDelete: deleteRecord,
+        }
+      }
     >
       <ScreenTitle title={contactId === undefined ? 'New contact' : 'Edit contact'} />
       <ChoiceField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />

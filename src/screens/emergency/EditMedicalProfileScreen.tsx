@@ -8,14 +8,23 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Row } from '../../components/Row';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { BLOOD_TYPES, DRUG_ALLERGIES, MEDICAL_CONDITIONS, medicalProfileSchema, type MedicalProfile } from '../../domain/emergency/medicalProfile';
+import {
+  BLOOD_TYPES,
+  DRUG_ALLERGIES,
+  MEDICAL_CONDITIONS,
+  medicalProfileSchema,
+  type MedicalProfile,
+} from '../../domain/emergency/medicalProfile';
 import { useStores } from '../../hooks/useStores';
 
 const BLOOD_TYPE_OPTIONS = [{ value: null, label: 'Not sure' }, ...BLOOD_TYPES.map(value => ({ value, label: value }))];
 
 export function EditMedicalProfileScreen() {
   const { preferenceStore } = useStores();
-  const form = useForm({ resolver: zodResolver(medicalProfileSchema), defaultValues: preferenceStore.preferences.medicalProfile });
+  const form = useForm({
+    resolver: zodResolver(medicalProfileSchema),
+    defaultValues: preferenceStore.preferences.medicalProfile,
+  });
   const { control } = form;
   return (
     <FormScreen form={form} onSave={profile => preferenceStore.savePreference('medicalProfile', profile)}>
@@ -51,7 +60,16 @@ function MultipleChoiceField({ control, name, label, options }: MultipleChoiceFi
         {options.map(({ id, en }) => {
           const isSelected = selectedIds.includes(id);
           const toggledIds = isSelected ? selectedIds.filter(selectedId => selectedId !== id) : [...selectedIds, id];
-          return <Chip key={id} role="checkbox" label={en} icon={isSelected ? Check : undefined} isSelected={isSelected} onPress={() => field.onChange(toggledIds)} />;
+          return (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={en}
+              icon={isSelected ? Check : undefined}
+              isSelected={isSelected}
+              onPress={() => field.onChange(toggledIds)}
+            />
+          );
         })}
       </Row>
     </Field>

@@ -25,7 +25,11 @@ export function EmergencyScreen({ navigation }: TabScreenProps<'Emergency'>) {
       <EmergencyCallButtons />
       <BystanderCardButtons />
       <Grid columnCount={3} gap="sm">
-        <Tile icon={MessageSquareWarning} label="Emergency phrases" onPress={() => navigation.navigate('EmergencyPhrases')} />
+        <Tile
+          icon={MessageSquareWarning}
+          label="Emergency phrases"
+          onPress={() => navigation.navigate('EmergencyPhrases')}
+        />
         <Tile icon={HeartPulse} label="My medical card" onPress={() => navigation.navigate('MedicalCard')} />
         <Tile icon={BookUser} label="Lost passport" onPress={() => navigation.navigate('LostPassport')} />
       </Grid>

@@ -18,8 +18,14 @@ const CARDS = LOST_PASSPORT_STEPS.map(step => step.card);
 export function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) {
   return (
     <Screen>
-      <ScreenTitle title="Lost passport" subtitle="Go in this order. Each office needs the paper from the one before." />
-      <Notice icon={Clock} message="Allow one to two weeks, and tell your hotel and airline today. Checked in December 2026." />
+      <ScreenTitle
+        title="Lost passport"
+        subtitle="Go in this order. Each office needs the paper from the one before."
+      />
+      <Notice
+        icon={Clock}
+        message="Allow one to two weeks, and tell your hotel and airline today. Checked in December 2026."
+      />
       {LOST_PASSPORT_STEPS.map(({ title, placeZh, instruction, documents }, index) => (
         <Card key={title}>
           <Column>

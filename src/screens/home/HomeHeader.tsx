@@ -18,7 +18,7 @@ export const HomeHeader = observer(function HomeHeader() {
   const navigation = useNavigation();
   const { contentStore, tripStore } = useStores();
   const { trip, phase } = tripStore;
-  const cityName = contentStore.citiesById.get(trip.cityId)?.nameEn ?? 'China';
+  const cityName = contentStore.getCityName(trip.cityId);
   const countdown = phase.kind === 'undated' ? null : describeTripPhase(phase, cityName);
   return (
     <View style={styles.header}>
@@ -41,7 +41,13 @@ export const HomeHeader = observer(function HomeHeader() {
           <Text role="heading" variant="figure" color="onFill">
             Your trip
           </Text>
-          <Button label="Add arrival date" icon={CalendarPlus} tone="onFill" isCompact onPress={() => navigation.navigate('EditTrip')} />
+          <Button
+            label="Add arrival date"
+            icon={CalendarPlus}
+            tone="onFill"
+            isCompact
+            onPress={() => navigation.navigate('EditTrip')}
+          />
         </Column>
       )}
     </View>

@@ -1,4 +1,3 @@
-import { HotelCard } from './HotelCard';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -8,6 +7,8 @@ import { ArrivalReminders } from './ArrivalReminders';
 import { ChecklistCard } from './ChecklistCard';
 import { HomeHeader } from './HomeHeader';
 import { HomeTiles } from './HomeTiles';
+import { HotelCard } from './HotelCard';
+import { LiveInfoStrip } from './LiveInfoStrip';
 
 export function HomeScreen() {
   const styles = useStyles();
@@ -20,8 +21,9 @@ export function HomeScreen() {
         <HomeHeader />
         <View style={styles.content}>
           <HotelCard />
-<ArrivalReminders />
+          <ArrivalReminders />
           <ChecklistCard />
+          <LiveInfoStrip />
           <HomeTiles />
         </View>
       </ScrollView>

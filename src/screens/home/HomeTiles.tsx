@@ -1,8 +1,11 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Stamp from 'lucide-react-native/icons/stamp';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -17,9 +20,16 @@ export function HomeTiles() {
   return (
     <Grid columnCount={4}>
       <Tile icon={ScanText} label="Scan menu" onPress={() => navigation.navigate('Scan', { mode: 'menu' })} />
+      <Tile icon={BookOpen} label="Dishes" onPress={() => navigation.navigate('Dictionary')} />
       <Tile icon={QrCode} label="Check QR" onPress={() => navigation.navigate('Scan', { mode: 'qr' })} />
-      <Tile icon={MapPin} label="Addresses" onPress={() => navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'addresses' } })} />
+      <Tile
+        icon={MapPin}
+        label="Addresses"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Cards', params: { section: 'addresses' } })}
+      />
       <Tile icon={ShieldAlert} label="Allergy card" onPress={() => navigation.navigate('AllergyCard')} />
+      <Tile icon={ArrowLeftRight} label="Convert" onPress={() => navigation.navigate('LiveInfo')} />
+      <Tile icon={Stamp} label="Badges" onPress={() => navigation.navigate('Badges')} />
       <Tile icon={Ticket} label="Offers" onPress={() => navigation.navigate('Offers')} />
     </Grid>
   );

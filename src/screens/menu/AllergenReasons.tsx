@@ -36,7 +36,9 @@ export const AllergenReasons = observer(function AllergenReasons({ item }: { ite
           <ReasonRow {...reason} />
         </Fragment>
       ))}
-      {reasons.length === 0 && <ListRow title="No allergens listed" subtitle="Oils, sauces and shared pans can still add them." />}
+      {reasons.length === 0 && (
+        <ListRow title="No allergens listed" subtitle="Oils, sauces and shared pans can still add them." />
+      )}
     </Card>
   );
 });
@@ -65,7 +67,11 @@ function ReasonRow({ name, icon, level, ingredientNames, isAvoided }: Reason) {
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
       title={name}
-      subtitle={level === 'contains' ? `From ${formatList(ingredientNames)}` : `From ${formatList(ingredientNames, 'or')}, in some kitchens`}
+      subtitle={
+        level === 'contains'
+          ? `From ${formatList(ingredientNames)}`
+          : `From ${formatList(ingredientNames, 'or')}, in some kitchens`
+      }
       trailing={<Tag label={WARNING_LABELS[level]} tone={tone} isDashed={level === 'mayContain'} />}
     />
   );

@@ -1,7 +1,9 @@
 import Flame from 'lucide-react-native/icons/flame';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { Button } from '../../components/Button';
 import { ChineseText } from '../../components/ChineseText';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';
@@ -11,24 +13,43 @@ import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
+import { buildDishQuestionCards } from '../../domain/cards/buildDishQuestionCards';
 import type { Dish } from '../../domain/menu/dictionary';
 import { useSpeakMandarin } from '../../hooks/useSpeakMandarin';
+import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../routes';
 import { AllergenReasons } from './AllergenReasons';
 import { COURSE_NAMES, CUISINE_NAMES, getSpiceName } from './dishLabels';
 import { IngredientSection } from './IngredientSection';
+import { AddToOrderButton } from './order/AddToOrderButton';
 import { PriceList } from './PriceList';
 import { WordByWordText } from './WordByWordText';
 
 const MAX_LARGE_NAME_LENGTH = 8;
 
-export function DishDetailScreen({ route }: ScreenProps<'DishDetail'>) {
+export function DishDetailScreen({ navigation, route }: ScreenProps<'DishDetail'>) {
   const { item } = route.params;
   const { dish } = item;
+  const { preferenceStore, tripStore } = useStores();
   const speakMandarin = useSpeakMandarin();
   const nameZh = dish?.zh ?? item.sourceText;
+
+  function showToServer() {
+    const cards = buildDishQuestionCards(item, tripStore.trip, preferenceStore.preferences.allergyCardOptions);
+    navigation.navigate('ShowCard', { cards });
+  }
+
+  const footer = (
+    <Row canWrap>
+      <Button label="Show to server" icon={MessageSquareText} onPress={showToServer} style={{ flexGrow: 3 }} />
+      <AddToOrderButton item={item} appearance="label" />
+    </Row>
+  );
   return (
-    <Screen topBar={<TopBar actions={<IconButton icon={Volume2} label="Speak" onPress={() => speakMandarin(nameZh)} />} />}>
+    <Screen
+      footer={footer}
+      topBar={<TopBar actions={<IconButton icon={Volume2} label="Speak" onPress={() => speakMandarin(nameZh)} />} />}
+    >
       <Column gap="xs">
         <ChineseText selectable variant={nameZh.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'figure'}>
           {nameZh}
@@ -45,7 +66,10 @@ export function DishDetailScreen({ route }: ScreenProps<'DishDetail'>) {
       </Row>
       {dish ? <DishFacts dish={dish} /> : <WordByWordText words={item.words} />}
       {item.matchType === 'approximate' && (
-        <Notice title="Approximate match" message={`The menu was read as ${item.sourceText}. Compare it with the name above.`} />
+        <Notice
+          title="Approximate match"
+          message={`The menu was read as ${item.sourceText}. Compare it with the name above.`}
+        />
       )}
       <AllergenReasons item={item} />
       <IngredientSection item={item} />

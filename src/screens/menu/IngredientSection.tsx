@@ -12,10 +12,15 @@ export function IngredientSection({ item }: { item: MenuItem }) {
     usual.length + optional.length > 0 && (
       <Section title="Recipe">
         <RowGroup>
-          {usual.length > 0 && <ListRow title={item.dish ? 'Usually made with' : 'The name points to'} subtitle={joinNames(usual)} />}
+          {usual.length > 0 && (
+            <ListRow title={item.dish ? 'Usually made with' : 'The name points to'} subtitle={joinNames(usual)} />
+          )}
           {optional.length > 0 && <ListRow title="Some kitchens add" subtitle={joinNames(optional)} />}
           {aliases.length > 0 && (
-            <ListRow title="Also written" subtitle={<ChineseText color="textSecondary">{aliases.join('、')}</ChineseText>} />
+            <ListRow
+              title="Also written"
+              subtitle={<ChineseText color="textSecondary">{aliases.join('、')}</ChineseText>}
+            />
           )}
         </RowGroup>
       </Section>

@@ -12,8 +12,10 @@ import type { Dish } from '../../domain/menu/dictionary';
 import type { MenuItem } from '../../domain/menu/menuItem';
 import { spacing } from '../../theme/spacing';
 import { AllergenTags } from './AllergenTags';
+import { AddToOrderButton } from './order/AddToOrderButton';
 import { PriceList } from './PriceList';
 import { SpiceLevel } from './SpiceLevel';
+import { TranslateButton } from './TranslateButton';
 import { WordByWordText } from './WordByWordText';
 
 export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuItem }) {
@@ -34,7 +36,9 @@ export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuIte
       <Row style={styles.footer}>
         <Row gap="xs" canWrap style={styles.tags}>
           <AllergenTags ingredients={item.ingredients} />
+          {!dish && <TranslateButton text={item.sourceText} />}
         </Row>
+        <AddToOrderButton item={item} appearance="icon" />
       </Row>
     </Card>
   );
@@ -55,7 +59,9 @@ function DishName({ item, dish }: { item: MenuItem; dish: Dish }) {
           {dish.pinyin}
         </Text>
       </Row>
-      {item.matchType === 'approximate' && <Text variant="caption" color="warning">{`Approximate match: ${dish.zh}`}</Text>}
+      {item.matchType === 'approximate' && (
+        <Text variant="caption" color="warning">{`Approximate match: ${dish.zh}`}</Text>
+      )}
     </>
   );
 }

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -17,6 +20,7 @@ import { spacing } from '../../theme/spacing';
 import type { RootStackParamList, ScreenProps } from '../routes';
 import { MenuItemCard } from './MenuItemCard';
 import { MenuPendingScreen } from './MenuPendingScreen';
+import { OrderBar } from './order/OrderBar';
 import { OtherTextCard } from './OtherTextCard';
 import { ScanPhotoStrip } from './ScanPhotoStrip';
 import { ScanSummary } from './ScanSummary';
@@ -48,6 +52,7 @@ export const MenuResultScreen = observer(function MenuResultScreen({ route }: Sc
 type MenuResultProps = RootStackParamList['MenuResult'] & { scan: AnalyzedScan };
 
 const MenuResult = observer(function MenuResult({ scan, scanId, failures }: MenuResultProps) {
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const { trip } = useStores().tripStore;
   const [filter, setFilter] = useState<StatusFilter>('all');
@@ -63,11 +68,22 @@ const MenuResult = observer(function MenuResult({ scan, scanId, failures }: Menu
 
   const filterOptions = FILTERS.map(({ value, name }) => ({ value, label: `${name} ${groups[value].length}` }));
   return (
-    <Screen isScrollable={false} topBar={<TopBar title="Menu" />}>
+    <Screen
+      isScrollable={false}
+      topBar={
+        <TopBar
+          title="Menu"
+          actions={
+            <IconButton icon={Search} label="Search dictionary" onPress={() => navigation.navigate('Dictionary')} />
+          }
+        />
+      }
+    >
       <VirtualList
         data={groups[filter]}
         keyExtractor={item => item.normalizedName}
         renderItem={renderMenuItem}
+        initialNumToRender={4}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="md">
@@ -83,6 +99,7 @@ const MenuResult = observer(function MenuResult({ scan, scanId, failures }: Menu
         }
         ListFooterComponent={<OtherTextCard texts={scan.otherTexts} />}
       />
+      <OrderBar />
     </Screen>
   );
 });

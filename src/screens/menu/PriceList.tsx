@@ -1,6 +1,7 @@
 import { Column } from '../../components/Column';
 import { Text } from '../../components/Text';
 import type { MenuPrice } from '../../domain/menu/menuItem';
+import { HomeCurrencyAmount } from './HomeCurrencyAmount';
 
 export function PriceList({ prices }: { prices: readonly MenuPrice[] }) {
   return (
@@ -23,6 +24,7 @@ function Price({ price }: { price: MenuPrice }) {
         {portion && <Text variant="caption" color="textSecondary">{`${portion.en} `}</Text>}
         {`¥${amount}`}
       </Text>
+      <HomeCurrencyAmount cnyAmount={amount} />
       {unit && (
         <Text variant="caption" color={unit.isWeight ? 'warning' : 'textSecondary'} align="right">
           {unit.en}

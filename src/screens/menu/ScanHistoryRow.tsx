@@ -43,7 +43,14 @@ export const ScanHistoryRow = observer(function ScanHistoryRow({ scan }: { scan:
       title={state.status === 'ready' ? formatScanCounts(groupItemsByStatus(state.scan.items, trip), trip) : 'Menu'}
       subtitle={dateTime}
       onPress={() => navigation.navigate('MenuResult', { scanId: scan.id })}
-      action={<DeleteButton label={`Delete the scan of ${dateTime}`} title="Delete this scan?" message="Its text and photos are removed from the app. Your photo library is not changed." onDelete={() => menuScanStore.deleteScan(scan.id)} />}
+      action={
+        <DeleteButton
+          label={`Delete the scan of ${dateTime}`}
+          title="Delete this scan?"
+          message="Its text and photos are removed from the app. Your photo library is not changed."
+          onDelete={() => menuScanStore.deleteScan(scan.id)}
+        />
+      }
     />
   );
 });

@@ -44,13 +44,21 @@ export const ScanSummary = observer(function ScanSummary({ scanId, groups, failu
             Recipes vary. Always ask staff.
           </Text>
         </Column>
-        <Button label="Add page" icon={Camera} tone="primary" isCompact onPress={() => navigation.push('Scan', { mode: 'menu', scanId })} />
+        <Button
+          label="Add page"
+          icon={Camera}
+          tone="primary"
+          isCompact
+          onPress={() => navigation.push('Scan', { mode: 'menu', scanId })}
+        />
       </Row>
       {failures.length > 0 && (
         <Notice
           icon={ImageOff}
           title="Not every photo was checked"
-          message={failures.map(({ photoNumber, reason }) => `Photo ${photoNumber} ${FAILURE_TEXTS[reason]}.`).join(' ')}
+          message={failures
+            .map(({ photoNumber, reason }) => `Photo ${photoNumber} ${FAILURE_TEXTS[reason]}.`)
+            .join(' ')}
         />
       )}
       {!hasRestrictions(trip) && (

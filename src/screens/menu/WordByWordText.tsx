@@ -9,7 +9,8 @@ import { useStores } from '../../hooks/useStores';
 export const WordByWordText = observer(function WordByWordText({ words }: { words: readonly MenuWord[] }) {
   const { trip } = useStores().tripStore;
   const isAvoided = (word: MenuWord) =>
-    getAllergenStatus({ matchType: 'partial', ingredients: { usual: word.ingredients, optional: [] } }, trip) === 'contains';
+    getAllergenStatus({ matchType: 'partial', ingredients: { usual: word.ingredients, optional: [] } }, trip) ===
+    'contains';
 
   if (words.every(word => word.en === null)) {
     return <Text color="textSecondary">None of these words are known. They may have been misread.</Text>;

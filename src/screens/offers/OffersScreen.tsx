@@ -28,8 +28,13 @@ export const OffersScreen = observer(function OffersScreen() {
   const openWebPage = useOpenWebPage();
   return (
     <Screen>
-      <ScreenTitle title="Partner offers" subtitle="These are affiliate links. We may earn a commission when you book." />
-      {!isOnline && <Notice icon={WifiOff} title="You are offline" message="Connect to the internet to open these sites." />}
+      <ScreenTitle
+        title="Partner offers"
+        subtitle="These are affiliate links. We may earn a commission when you book."
+      />
+      {!isOnline && (
+        <Notice icon={WifiOff} title="You are offline" message="Connect to the internet to open these sites." />
+      )}
       {PARTNER_OFFERS.map(offer => (
         <Card key={offer.id} isPadded={false}>
           <ListRow

@@ -22,10 +22,26 @@ interface Step {
 }
 
 const STEPS: [Step, ...Step[]] = [
-  { Fields: TripTypeFields, title: 'What kind of trip is it?', subtitle: 'Your checklist shows only what applies to you.' },
-  { Fields: TripDateFields, title: 'When do you arrive?', subtitle: 'We count down to it and give each task a due date. Leave it empty if you are not sure.' },
-  { Fields: TripOriginFields, title: 'Where are you from?', subtitle: 'For a hint on entry rules, and prices in your own money.' },
-  { Fields: AllergenPicker, title: 'What do you need to avoid?', subtitle: 'We flag these on every menu and write your allergy card in Chinese.' },
+  {
+    Fields: TripTypeFields,
+    title: 'What kind of trip is it?',
+    subtitle: 'Your checklist shows only what applies to you.',
+  },
+  {
+    Fields: TripDateFields,
+    title: 'When do you arrive?',
+    subtitle: 'We count down to it and give each task a due date. Leave it empty if you are not sure.',
+  },
+  {
+    Fields: TripOriginFields,
+    title: 'Where are you from?',
+    subtitle: 'For a hint on entry rules, and prices in your own money.',
+  },
+  {
+    Fields: AllergenPicker,
+    title: 'What do you need to avoid?',
+    subtitle: 'We flag these on every menu and write your allergy card in Chinese.',
+  },
 ];
 
 export function OnboardingScreen() {
@@ -65,7 +81,11 @@ export function OnboardingScreen() {
         />
       }
       footer={
-        <Button label={isLastStep ? 'Finish' : 'Continue'} isDisabled={Fields === TripDateFields && !hasValidDates} onPress={confirmStep} />
+        <Button
+          label={isLastStep ? 'Finish' : 'Continue'}
+          isDisabled={Fields === TripDateFields && !hasValidDates}
+          onPress={confirmStep}
+        />
       }
     >
       <ScreenTitle title={title} subtitle={subtitle} />

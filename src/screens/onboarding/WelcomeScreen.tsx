@@ -54,7 +54,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Button label="Set up my trip" onPress={() => navigation.navigate('Onboarding')} />
         <Row justify="space-between" canWrap>
           <TextButton label="Skip for now" onPress={skipOnboarding} />
-          <TextButton label="Emergency numbers" icon={Siren} color="danger" onPress={() => navigation.navigate('EmergencyNumbers')} />
+          <TextButton
+            label="Emergency numbers"
+            icon={Siren}
+            color="danger"
+            onPress={() => navigation.navigate('EmergencyNumbers')}
+          />
         </Row>
       </View>
     </SafeAreaView>

@@ -17,12 +17,13 @@ import { Viewfinder } from './Viewfinder';
 interface CameraLayoutProps extends Pick<CameraViewProps, 'mode' | 'onQrCodeRead'> {
   camera: Camera;
   title?: ReactElement;
+  action?: ReactElement;
   onPickPhoto: () => void;
   /** The controls along the bottom. */
   children: ReactNode;
 }
 
-export function CameraLayout({ camera, mode, title, onQrCodeRead, onPickPhoto, children }: CameraLayoutProps) {
+export function CameraLayout({ camera, mode, title, action, onQrCodeRead, onPickPhoto, children }: CameraLayoutProps) {
   const { CameraView } = useServices();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -51,7 +52,16 @@ export function CameraLayout({ camera, mode, title, onQrCodeRead, onPickPhoto, c
           />
         </View>
       )}
-      <TopBar leading={<BackButton appearance="close" tone="onPhoto" />} title={title} actions={torchButton} />
+      <TopBar
+        leading={<BackButton appearance="close" tone="onPhoto" />}
+        title={title}
+        actions={
+          <>
+            {action}
+            {torchButton}
+          </>
+        }
+      />
       {status === 'denied' || status === 'failed' ? (
         <CameraUnavailable reason={status} onRetry={camera.restartCamera} onPickPhoto={onPickPhoto} />
       ) : (

@@ -7,7 +7,10 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useOpenAppSettings } from '../../hooks/useOpenAppSettings';
 
 const TEXTS = {
-  denied: { title: 'Camera access is off', message: 'Allow the camera in Settings to scan. Photos never leave this phone.' },
+  denied: {
+    title: 'Camera access is off',
+    message: 'Allow the camera in Settings to scan. Photos never leave this phone.',
+  },
   failed: { title: 'The camera did not start', message: 'Close any other app that is using it, then try again.' },
 };
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -26,7 +27,15 @@ export function MenuScanner({ camera, scanId, modeSwitch }: MenuScannerProps) {
   const styles = useStyles();
   const scanner = useMenuScanner(camera, scanId);
   return (
-    <CameraLayout camera={camera} mode="menu" title={<AllergenButton />} onPickPhoto={scanner.scanLibraryPhotos}>
+    <CameraLayout
+      camera={camera}
+      mode="menu"
+      title={<AllergenButton />}
+      action={
+        <IconButton icon={History} label="History" tone="onPhoto" onPress={() => navigation.navigate('ScanHistory')} />
+      }
+      onPickPhoto={scanner.scanLibraryPhotos}
+    >
       {modeSwitch}
       <Row justify="space-around">
         <IconButton icon={ImageIcon} label="Photos" tone="onFill" isLabelVisible onPress={scanner.scanLibraryPhotos} />
@@ -38,7 +47,13 @@ export function MenuScanner({ camera, scanId, modeSwitch }: MenuScannerProps) {
         >
           <View style={styles.shutter} />
         </Touchable>
-        <IconButton icon={History} label="History" tone="onFill" isLabelVisible onPress={() => navigation.navigate('ScanHistory')} />
+        <IconButton
+          icon={Search}
+          label="Search"
+          tone="onFill"
+          isLabelVisible
+          onPress={() => navigation.navigate('Dictionary')}
+        />
       </Row>
       <ScanStatusSheet state={scanner.state} onClose={scanner.cancelScan} />
     </CameraLayout>

@@ -32,7 +32,14 @@ export function Viewfinder({ mode }: { mode: keyof typeof HINTS }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg, pointerEvents: 'none' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    pointerEvents: 'none',
+  },
   pageFrame: { flex: 1, alignSelf: 'stretch', maxHeight: 440 },
   codeFrame: { flex: 1, width: 260, maxHeight: 260 },
   corner: {
@@ -44,5 +51,10 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radii.button,
     borderColor: colors.onFill,
   },
-  hint: { paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.button, backgroundColor: colors.photoOverlay },
+  hint: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.button,
+    backgroundColor: colors.photoOverlay,
+  },
 }));

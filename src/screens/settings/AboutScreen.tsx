@@ -17,7 +17,10 @@ export function AboutScreen() {
       />
       <Section title="Privacy">
         <RowGroup>
-          <ListRow title="No account and no tracking" subtitle="Your trip, cards, addresses and photos stay on this phone, and are left out of cloud backups." />
+          <ListRow
+            title="No account and no tracking"
+            subtitle="Your trip, cards, addresses and photos stay on this phone, and are left out of cloud backups."
+          />
           <ListRow title="Photos are read on the phone" subtitle="Menus and QR codes are never uploaded." />
           <ListRow
             title="What goes online"

@@ -7,7 +7,10 @@ export function EditAllergensScreen() {
     <TripForm
       renderFields={fieldProps => (
         <>
-          <ScreenTitle title="Allergens and diet" subtitle="We flag these on every menu and write your allergy card in Chinese." />
+          <ScreenTitle
+            title="Allergens and diet"
+            subtitle="We flag these on every menu and write your allergy card in Chinese."
+          />
           <AllergenPicker {...fieldProps} />
         </>
       )}

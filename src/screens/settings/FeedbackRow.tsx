@@ -25,7 +25,12 @@ export const FeedbackRow = observer(function FeedbackRow() {
 
   return (
     <>
-      <ListRow leading={<IconTile icon={Mail} />} title="Send feedback" subtitle="Opens your mail app" onPress={() => void openMailComposer()} />
+      <ListRow
+        leading={<IconTile icon={Mail} />}
+        title="Send feedback"
+        subtitle="Opens your mail app"
+        onPress={() => void openMailComposer()}
+      />
       {isMailUnavailable && (
         <ConfirmSheet
           title="No mail app found"

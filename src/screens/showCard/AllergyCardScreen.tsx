@@ -34,9 +34,16 @@ export const AllergyCardScreen = observer(function AllergyCardScreen({ navigatio
     <>
       <CardFullView
         cards={[card]}
-        renderAction={() => <IconButton icon={SlidersHorizontal} label="Card options" tone="muted" onPress={() => setIsEditing(true)} />}
+        renderAction={() => (
+          <IconButton icon={SlidersHorizontal} label="Card options" tone="muted" onPress={() => setIsEditing(true)} />
+        )}
       />
-      {isEditing && <AllergyOptionsSheet onEditAllergens={() => navigation.replace('EditAllergens')} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <AllergyOptionsSheet
+          onEditAllergens={() => navigation.replace('EditAllergens')}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
 });

@@ -24,7 +24,10 @@ interface AllergyOptionsSheetProps {
   onClose: () => void;
 }
 
-export const AllergyOptionsSheet = observer(function AllergyOptionsSheet({ onEditAllergens, onClose }: AllergyOptionsSheetProps) {
+export const AllergyOptionsSheet = observer(function AllergyOptionsSheet({
+  onEditAllergens,
+  onClose,
+}: AllergyOptionsSheetProps) {
   const { preferenceStore, tripStore } = useStores();
   const options = preferenceStore.preferences.allergyCardOptions;
   const saveOptions = useWrite((changes: Partial<AllergyCardOptions>) =>
@@ -36,7 +39,11 @@ export const AllergyOptionsSheet = observer(function AllergyOptionsSheet({ onEdi
         <SegmentedControl options={SUBJECTS} value={options.subject} onChange={subject => saveOptions({ subject })} />
       </Field>
       <Field label="How serious is the allergy?">
-        <SegmentedControl options={SEVERITIES} value={options.severity} onChange={severity => saveOptions({ severity })} />
+        <SegmentedControl
+          options={SEVERITIES}
+          value={options.severity}
+          onChange={severity => saveOptions({ severity })}
+        />
       </Field>
       <RowGroup>
         <ListRow title="Allergens and diet" subtitle={formatRestrictions(tripStore.trip)} onPress={onEditAllergens} />

@@ -26,7 +26,10 @@ export function AnswerButtons({ answerSetId }: { answerSetId: AnswerSetId }) {
 
   if (chosenAnswer) {
     const { zh, en, meaning, severity } = chosenAnswer;
-    const appearance = severity === 'neutral' ? ({ icon: MessageCircle, tone: 'muted' } as const) : { icon: TriangleAlert, tone: severity };
+    const appearance =
+      severity === 'neutral'
+        ? ({ icon: MessageCircle, tone: 'muted' } as const)
+        : { icon: TriangleAlert, tone: severity };
     return (
       <Notice {...appearance} title={`${zh} · ${en}`} message={meaning}>
         <Button label="Ask again" tone="surface" isCompact onPress={() => setChosenAnswer(null)} />
@@ -41,7 +44,9 @@ export function AnswerButtons({ answerSetId }: { answerSetId: AnswerSetId }) {
       <Grid columnCount={3} gap="sm">
         {ANSWER_SETS[answerSetId].map(answer => (
           <Touchable key={answer.zh} onPress={() => chooseAnswer(answer)} style={styles.answer}>
-            <ChineseText variant="heading" maxFontSizeMultiplier={1.5}>{answer.zh}</ChineseText>
+            <ChineseText variant="heading" maxFontSizeMultiplier={1.5}>
+              {answer.zh}
+            </ChineseText>
             <Text variant="caption" color="textSecondary">
               {answer.en}
             </Text>
@@ -53,5 +58,11 @@ export function AnswerButtons({ answerSetId }: { answerSetId: AnswerSetId }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  answer: { alignItems: 'center', paddingVertical: spacing.md, borderRadius: radii.button, borderWidth: 1.5, borderColor: colors.border },
+  answer: {
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+  },
 }));

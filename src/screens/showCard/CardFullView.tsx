@@ -36,7 +36,11 @@ interface CardFullViewProps extends CardDeck {
   renderAction: (card: DeckCard) => ReactNode;
 }
 
-export const CardFullView = observer(function CardFullView({ cards, initialIndex = 0, renderAction }: CardFullViewProps) {
+export const CardFullView = observer(function CardFullView({
+  cards,
+  initialIndex = 0,
+  renderAction,
+}: CardFullViewProps) {
   const navigation = useNavigation();
   const copyText = useCopyText();
   const speakMandarin = useSpeakMandarin();
@@ -50,12 +54,23 @@ export const CardFullView = observer(function CardFullView({ cards, initialIndex
 
   const chineseText = [card.leadZh, card.titleZh, card.zh].filter(Boolean).join('\n');
   const textBox = { width: size.width - 2 * spacing.lg, height: size.height * CHINESE_HEIGHT_RATIO };
-  const title = cards.length > 1 ? <Pager index={index} count={cards.length} onStep={stepIndex} /> : <Tag icon={Sun} label="Full brightness" />;
+  const title =
+    cards.length > 1 ? (
+      <Pager index={index} count={cards.length} onStep={stepIndex} />
+    ) : (
+      <Tag icon={Sun} label="Full brightness" />
+    );
   const footer = (
     <Row justify="space-evenly">
       <IconButton icon={Copy} label="Copy" tone="muted" isLabelVisible onPress={() => copyText(chineseText)} />
       <IconButton icon={Volume2} label="Speak" tone="muted" isLabelVisible onPress={() => speakMandarin(chineseText)} />
-      <IconButton icon={RotateCwSquare} label="Rotate" tone="muted" isLabelVisible onPress={() => navigation.navigate('DriverMode', { cards, initialIndex: index })} />
+      <IconButton
+        icon={RotateCwSquare}
+        label="Rotate"
+        tone="muted"
+        isLabelVisible
+        onPress={() => navigation.navigate('DriverMode', { cards, initialIndex: index })}
+      />
     </Row>
   );
   return (
@@ -63,7 +78,9 @@ export const CardFullView = observer(function CardFullView({ cards, initialIndex
       <Screen
         background="surface"
         isScrollable={false}
-        topBar={<TopBar leading={<BackButton appearance="close" tone="muted" />} title={title} actions={renderAction(card)} />}
+        topBar={
+          <TopBar leading={<BackButton appearance="close" tone="muted" />} title={title} actions={renderAction(card)} />
+        }
         footer={footer}
       >
         <Column flex={1} onLayout={onLayout}>

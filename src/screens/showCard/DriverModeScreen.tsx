@@ -36,7 +36,13 @@ export const DriverModeScreen = observer(function DriverModeScreen({ route }: Sc
       <SafeAreaView style={styles.screen}>
         <GestureDetector gesture={swipe} touchAction="pan-y">
           <View collapsable={false} style={styles.card}>
-            <ScrollView testID="driver-text-area" onLayout={onLayout} bounces={false} style={styles.card} contentContainerStyle={styles.chinese}>
+            <ScrollView
+              testID="driver-text-area"
+              onLayout={onLayout}
+              bounces={false}
+              style={styles.card}
+              contentContainerStyle={styles.chinese}
+            >
               <Pressable
                 role="button"
                 accessibilityHint="Shows or hides the English"
@@ -63,7 +69,13 @@ export const DriverModeScreen = observer(function DriverModeScreen({ route }: Sc
 });
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.md, backgroundColor: colorsByScheme.light.surface },
+  screen: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    backgroundColor: colorsByScheme.light.surface,
+  },
   card: { flex: 1 },
   chinese: { flexGrow: 1, justifyContent: 'center' },
   controls: { alignItems: 'center', justifyContent: 'space-between' },

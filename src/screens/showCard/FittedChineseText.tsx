@@ -36,7 +36,13 @@ export function FittedChineseText({ card, box, limits }: FittedChineseTextProps)
           style={{ fontSize: baseSize * scale, lineHeight: baseSize * scale * LINE_HEIGHT_RATIO }}
         >
           {splitHighlights(text, card.highlights ?? []).map((part, index) =>
-            part.isHighlighted ? <NativeText key={index} style={{ color: colors.danger }}>{part.text}</NativeText> : part.text,
+            part.isHighlighted ? (
+              <NativeText key={index} style={{ color: colors.danger }}>
+                {part.text}
+              </NativeText>
+            ) : (
+              part.text
+            ),
           )}
         </ChineseText>
       ))}

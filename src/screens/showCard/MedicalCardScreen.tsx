@@ -18,7 +18,9 @@ export const MedicalCardScreen = observer(function MedicalCardScreen({ navigatio
   return card ? (
     <CardFullView
       cards={[card]}
-      renderAction={() => <IconButton icon={Pencil} label="Edit" tone="muted" onPress={() => navigation.replace('EditMedicalProfile')} />}
+      renderAction={() => (
+        <IconButton icon={Pencil} label="Edit" tone="muted" onPress={() => navigation.replace('EditMedicalProfile')} />
+      )}
     />
   ) : (
     <Screen>

@@ -10,7 +10,14 @@ export function ShowCardScreen({ navigation, route }: ScreenProps<'ShowCard'>) {
       cards={cards}
       initialIndex={initialIndex}
       renderAction={({ id }) =>
-        id !== undefined && <IconButton icon={Pencil} label="Edit" tone="muted" onPress={() => navigation.replace('EditCard', { cardId: id })} />
+        id !== undefined && (
+          <IconButton
+            icon={Pencil}
+            label="Edit"
+            tone="muted"
+            onPress={() => navigation.replace('EditCard', { cardId: id })}
+          />
+        )
       }
     />
   );

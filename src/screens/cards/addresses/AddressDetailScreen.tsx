@@ -15,7 +15,10 @@ import { useStores } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../routes';
 import { ChineseAddressCard } from './ChineseAddressCard';
 
-export const AddressDetailScreen = observer(function AddressDetailScreen({ navigation, route }: ScreenProps<'AddressDetail'>) {
+export const AddressDetailScreen = observer(function AddressDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'AddressDetail'>) {
   const { addressId } = route.params;
   const { addressStore } = useStores();
   const showToDriver = useShowAddressToDriver(addressId);
@@ -35,7 +38,10 @@ export const AddressDetailScreen = observer(function AddressDetailScreen({ navig
     </>
   );
   return (
-    <Screen topBar={<TopBar actions={actions} />} footer={<DirectionButtons target={address} onShowToDriver={showToDriver} />}>
+    <Screen
+      topBar={<TopBar actions={actions} />}
+      footer={<DirectionButtons target={address} onShowToDriver={showToDriver} />}
+    >
       <ScreenTitle title={getAddressTitle(address)} subtitle={ADDRESS_TYPE_NAMES[address.type]} />
       {(address.nameZh !== '' || address.addressZh !== '') && (
         <ChineseAddressCard {...address} copiedText={address.addressZh || address.nameZh} />
@@ -48,13 +54,13 @@ export const AddressDetailScreen = observer(function AddressDetailScreen({ navig
 function AddressFacts({ address: { nameEn, addressEn, phone, notes, coordinates } }: { address: Address }) {
   const englishText = [nameEn, addressEn].filter(Boolean).join('\n');
   return (
-      <RowGroup>
-        {englishText !== '' && <ListRow title="In English" subtitle={englishText} />}
-        {phone !== '' && (
-          <ListRow title="Phone" subtitle={phone} action={<CallButton name={phone} phoneNumber={phone} />} />
-        )}
-        {coordinates && <ListRow title="Coordinates" subtitle={`${coordinates.lat}, ${coordinates.lng}`} />}
-        {notes !== '' && <ListRow title="Notes" subtitle={notes} />}
-      </RowGroup>
+    <RowGroup>
+      {englishText !== '' && <ListRow title="In English" subtitle={englishText} />}
+      {phone !== '' && (
+        <ListRow title="Phone" subtitle={phone} action={<CallButton name={phone} phoneNumber={phone} />} />
+      )}
+      {coordinates && <ListRow title="Coordinates" subtitle={`${coordinates.lat}, ${coordinates.lng}`} />}
+      {notes !== '' && <ListRow title="Notes" subtitle={notes} />}
+    </RowGroup>
   );
 }

@@ -20,7 +20,15 @@ export const AddressList = observer(function AddressList({ query }: { query: str
   const navigation = useNavigation();
   const addresses = useStores().addressStore.records;
   const searchAddresses = useMemo(
-    () => createTextSearch([...addresses].reverse(), ({ label, nameEn, nameZh, addressEn, addressZh, notes }) => [label, nameEn, nameZh, addressEn, addressZh, notes]),
+    () =>
+      createTextSearch([...addresses].reverse(), ({ label, nameEn, nameZh, addressEn, addressZh, notes }) => [
+        label,
+        nameEn,
+        nameZh,
+        addressEn,
+        addressZh,
+        notes,
+      ]),
     [addresses],
   );
   return (
@@ -52,7 +60,11 @@ function FirstAddressPrompt() {
       title="Save your hotel first"
       message="Most drivers read only Chinese. Keep the address here and show it, even with no signal."
     >
-      <Button label="Paste from a booking" icon={ClipboardPaste} onPress={() => navigation.navigate('EditAddress', { isImporting: true })} />
+      <Button
+        label="Paste from a booking"
+        icon={ClipboardPaste}
+        onPress={() => navigation.navigate('EditAddress', { isImporting: true })}
+      />
       <Button label="Type an address" tone="primary" onPress={() => navigation.navigate('EditAddress', {})} />
     </EmptyState>
   );

@@ -8,8 +8,8 @@ import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import type { AddressFormValues } from '../../../domain/addresses/addressForm';
-import { parseBooking } from '../../../domain/addresses/parseBooking';
 import { joinRecognizedLines } from '../../../domain/addresses/joinRecognizedLines';
+import { parseBooking } from '../../../domain/addresses/parseBooking';
 import { usePickPhotos } from '../../../hooks/usePickPhotos';
 import { useServices } from '../../../hooks/useServices';
 
@@ -40,7 +40,9 @@ export function BookingImport({ isInitiallyOpen, onImport }: BookingImportProps)
   }
 
   function importClipboard() {
-    clipboard.readText().then(importText, () => reportFailure('The copied text could not be read. Paste it into a field below.'));
+    clipboard
+      .readText()
+      .then(importText, () => reportFailure('The copied text could not be read. Paste it into a field below.'));
   }
 
   async function importScreenshot() {
@@ -59,19 +61,33 @@ export function BookingImport({ isInitiallyOpen, onImport }: BookingImportProps)
 
   switch (state.status) {
     case 'closed':
-      return <Button label="Paste from a booking" icon={ClipboardPaste} tone="primary" onPress={() => setState({ status: 'open' })} />;
+      return (
+        <Button
+          label="Paste from a booking"
+          icon={ClipboardPaste}
+          tone="primary"
+          onPress={() => setState({ status: 'open' })}
+        />
+      );
     case 'reading':
       return <LoadingState message="Reading the screenshot" />;
     case 'imported':
       return (
-        <Notice icon={Check} tone="primary" title="Filled in from your booking" message="Compare each line with the booking, then save.">
+        <Notice
+          icon={Check}
+          tone="primary"
+          title="Filled in from your booking"
+          message="Compare each line with the booking, then save."
+        >
           <Button label="Try another" tone="surface" isCompact onPress={() => setState({ status: 'open' })} />
         </Notice>
       );
     default:
       return (
         <Card>
-          <Text color="textSecondary">Copy your booking confirmation, or take a screenshot of it. It is read on this phone.</Text>
+          <Text color="textSecondary">
+            Copy your booking confirmation, or take a screenshot of it. It is read on this phone.
+          </Text>
           {state.status === 'failed' && <Notice message={state.message} />}
           <Button label="Paste copied text" icon={ClipboardPaste} tone="primary" onPress={importClipboard} />
           <Button label="Pick a screenshot" icon={ImageIcon} tone="primary" onPress={() => void importScreenshot()} />

@@ -14,8 +14,16 @@ export function ChineseAddressCard({ nameZh, addressZh, copiedText }: ChineseAdd
   const copyText = useCopyText();
   return (
     <Card>
-      {nameZh !== '' && <ChineseText selectable variant="title">{nameZh}</ChineseText>}
-      {addressZh !== '' && <ChineseText selectable variant="lead">{addressZh}</ChineseText>}
+      {nameZh !== '' && (
+        <ChineseText selectable variant="title">
+          {nameZh}
+        </ChineseText>
+      )}
+      {addressZh !== '' && (
+        <ChineseText selectable variant="lead">
+          {addressZh}
+        </ChineseText>
+      )}
       <Button label="Copy for a ride app" icon={Copy} tone="primary" isCompact onPress={() => copyText(copiedText)} />
     </Card>
   );

@@ -51,7 +51,10 @@ export const DestinationsScreen = observer(function DestinationsScreen({ navigat
         <Sheet title={selected.nameEn} onClose={() => setSelected(null)}>
           <ChineseAddressCard {...selected} copiedText={selected.nameZh} />
           <Text color="textSecondary">Check this against your ticket. Big cities have several, far apart.</Text>
-          <DirectionButtons target={{ ...selected, addressZh: selected.nameZh, coordinates: null }} onShowToDriver={() => showToDriver(selected)} />
+          <DirectionButtons
+            target={{ ...selected, addressZh: selected.nameZh, coordinates: null }}
+            onShowToDriver={() => showToDriver(selected)}
+          />
         </Sheet>
       )}
     </Screen>

@@ -13,7 +13,11 @@ import { useStores } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../routes';
 import { BookingImport } from './BookingImport';
 
-const TYPE_OPTIONS = ADDRESS_TYPES.map(type => ({ value: type, label: ADDRESS_TYPE_NAMES[type], icon: ADDRESS_ICONS[type] }));
+const TYPE_OPTIONS = ADDRESS_TYPES.map(type => ({
+  value: type,
+  label: ADDRESS_TYPE_NAMES[type],
+  icon: ADDRESS_ICONS[type],
+}));
 const COORDINATE_SYSTEM_OPTIONS = [
   { value: 'gcj02', label: 'A maps app' },
   { value: 'wgs84', label: 'A GPS device' },
@@ -22,7 +26,11 @@ const COORDINATE_SYSTEM_OPTIONS = [
 export const EditAddressScreen = observer(function EditAddressScreen({ route }: ScreenProps<'EditAddress'>) {
   const { addressId, isImporting = false } = route.params;
   const { addressStore } = useStores();
-  const { form, saveRecord } = useRecordForm(addressStore, addressId, toAddressFormValues(addressStore.findRecord(addressId)));
+  const { form, saveRecord } = useRecordForm(
+    addressStore,
+    addressId,
+    toAddressFormValues(addressStore.findRecord(addressId)),
+  );
   const { control } = form;
 
   function fillForm(values: Partial<AddressFormValues>) {

@@ -25,7 +25,9 @@ export const EditCardScreen = observer(function EditCardScreen({ route }: Screen
       form={form}
       saveLabel={builtInCard ? 'Save as my card' : 'Save'}
       onSave={saveRecord}
-      deletion={ownCard && { title: 'Delete this card?', message: 'It is removed from My cards.', onDelete: deleteRecord }}
+      deletion={
+        ownCard && { title: 'Delete this card?', message: 'It is removed from My cards.', onDelete: deleteRecord }
+      }
     >
       <ScreenTitle
         title={cardId === undefined ? 'New card' : 'Edit card'}

@@ -38,7 +38,12 @@ const CategorizedPhrases = observer(function CategorizedPhrases({ ownCards, quer
   const options = ownCards.length > 0 ? [OWN_OPTION, ...CATEGORY_OPTIONS] : CATEGORY_OPTIONS;
   const [category, setCategory] = useState<PhraseCategory | 'own'>(ownCards.length > 0 ? 'own' : 'taxi');
   const searchCards = useMemo(
-    () => createTextSearch<OwnCard & { pinyin?: string }>([...ownCards, ...phrases], card => [card.en, card.zh, card.pinyin ?? '']),
+    () =>
+      createTextSearch<OwnCard & { pinyin?: string }>([...ownCards, ...phrases], card => [
+        card.en,
+        card.zh,
+        card.pinyin ?? '',
+      ]),
     [ownCards, phrases],
   );
 
@@ -65,7 +70,13 @@ const CategorizedPhrases = observer(function CategorizedPhrases({ ownCards, quer
           </RowGroup>
           <ChipScroller>
             {options.map(({ value, ...option }) => (
-              <Chip key={value} {...option} role="radio" isSelected={value === category} onPress={() => setCategory(value)} />
+              <Chip
+                key={value}
+                {...option}
+                role="radio"
+                isSelected={value === category}
+                onPress={() => setCategory(value)}
+              />
             ))}
           </ChipScroller>
         </>

@@ -9,7 +9,14 @@ export function CopyRow({ label, value, copiedText = value }: { label: string; v
     <ListRow
       title={value}
       subtitle={label}
-      action={<IconButton icon={Copy} label={`Copy ${label.toLowerCase()}`} tone="primary" onPress={() => copyText(copiedText)} />}
+      action={
+        <IconButton
+          icon={Copy}
+          label={`Copy ${label.toLowerCase()}`}
+          tone="primary"
+          onPress={() => copyText(copiedText)}
+        />
+      }
     />
   );
 }

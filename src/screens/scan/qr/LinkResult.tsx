@@ -22,8 +22,17 @@ export function LinkResult({ host, url }: { host: string; url: string }) {
       {isConfirming ? (
         // Cancel takes the position of "Open link", so a double tap opens nothing.
         <>
-          <Notice title={`Open ${host}?`} message="Anyone can stick a code on a table. Do not pay or sign in unless you trust the site.">
-            <Button label="Yes, open it" icon={ExternalLink} tone="surface" isCompact onPress={() => openWebPage(url)} />
+          <Notice
+            title={`Open ${host}?`}
+            message="Anyone can stick a code on a table. Do not pay or sign in unless you trust the site."
+          >
+            <Button
+              label="Yes, open it"
+              icon={ExternalLink}
+              tone="surface"
+              isCompact
+              onPress={() => openWebPage(url)}
+            />
           </Notice>
           <Button label="Cancel" tone="muted" onPress={() => setIsConfirming(false)} />
         </>

@@ -19,7 +19,8 @@ const CUSTOMER_WARNING = {
 };
 const MERCHANT_WARNING = {
   title: 'This code sends money',
-  message: 'Scan it inside your wallet app, and check the name and the amount before you pay. Personal codes often refuse foreign cards.',
+  message:
+    'Scan it inside your wallet app, and check the name and the amount before you pay. Personal codes often refuse foreign cards.',
 };
 
 export function PaymentResult({ code }: { code: PaymentCode }) {
@@ -42,12 +43,24 @@ export function PaymentResult({ code }: { code: PaymentCode }) {
           leading={<IconTile icon={Wallet} tone="warning" />}
           title={wallet?.en ?? 'Works with several wallets'}
           subtitle={wallet?.zh}
-          action={isConfirmed && openUrl !== null ? <Button label="Open" tone="primary" isCompact onPress={() => void openWallet(openUrl)} /> : undefined}
+          action={
+            isConfirmed && openUrl !== null ? (
+              <Button label="Open" tone="primary" isCompact onPress={() => void openWallet(openUrl)} />
+            ) : undefined
+          }
         />
-        {isConfirmed ? <CopyRow label="Code" value={code.raw} /> : <ListRow title={code.maskedText} trailing={<Icon icon={Lock} color="textSecondary" />} />}
+        {isConfirmed ? (
+          <CopyRow label="Code" value={code.raw} />
+        ) : (
+          <ListRow title={code.maskedText} trailing={<Icon icon={Lock} color="textSecondary" />} />
+        )}
       </RowGroup>
       {!isConfirmed && (
-        <Button label={`I understand, show copy${openUrl === null ? '' : ' and open'}`} tone="primary" onPress={() => setIsConfirmed(true)} />
+        <Button
+          label={`I understand, show copy${openUrl === null ? '' : ' and open'}`}
+          tone="primary"
+          onPress={() => setIsConfirmed(true)}
+        />
       )}
     </>
   );

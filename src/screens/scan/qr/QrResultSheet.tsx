@@ -47,7 +47,9 @@ function QrResult({ code, onScanMenu }: { code: QrCode; onScanMenu: () => void }
     case 'transit':
       return (
         <>
-          <Text color="textSecondary">This is for a metro, bus or rail service. To ride, open Transport in Alipay and show its code at the gate.</Text>
+          <Text color="textSecondary">
+            This is for a metro, bus or rail service. To ride, open Transport in Alipay and show its code at the gate.
+          </Text>
           {code.host && code.openUrl ? <LinkResult host={code.host} url={code.openUrl} /> : <RawText text={code.raw} />}
         </>
       );
@@ -72,7 +74,9 @@ function QrResult({ code, onScanMenu }: { code: QrCode; onScanMenu: () => void }
             {code.password !== null && <CopyRow label="Password" value={code.password} />}
           </RowGroup>
           <Text color="textSecondary">
-            {code.password === null ? 'This network has no password.' : 'Copy the password, then join the network in your phone’s Settings.'}
+            {code.password === null
+              ? 'This network has no password.'
+              : 'Copy the password, then join the network in your phone’s Settings.'}
           </Text>
         </>
       );
@@ -81,7 +85,9 @@ function QrResult({ code, onScanMenu }: { code: QrCode; onScanMenu: () => void }
     case 'unknown':
       return (
         <>
-          <Text color="textSecondary">This code holds nothing readable. It may be meant for one app or a ticket gate. If it is a menu:</Text>
+          <Text color="textSecondary">
+            This code holds nothing readable. It may be meant for one app or a ticket gate. If it is a menu:
+          </Text>
           <ScreenshotRoute appName="WeChat" onScanMenu={onScanMenu} />
         </>
       );

@@ -26,11 +26,14 @@ export function QrScanner({ camera, modeSwitch, onScanMenu }: QrScannerProps) {
         <IconButton icon={ImageIcon} label="Photos" tone="onFill" isLabelVisible onPress={scanLibraryPhoto} />
         <IconButton icon={CircleQuestionMark} label="Not scanning?" tone="onFill" isLabelVisible onPress={showHelp} />
       </Row>
-      {state.status === 'decoded' && <QrResultSheet codes={state.codes} onScanMenu={onScanMenu} onClose={resumeScanning} />}
+      {state.status === 'decoded' && (
+        <QrResultSheet codes={state.codes} onScanMenu={onScanMenu} onClose={resumeScanning} />
+      )}
       {state.status === 'undecoded' && (
         <Sheet title="No QR code found" onClose={resumeScanning}>
           <Text color="textSecondary">
-            Move closer and avoid glare. A round code is a WeChat mini-program, which only WeChat can read. If it is a menu:
+            Move closer and avoid glare. A round code is a WeChat mini-program, which only WeChat can read. If it is a
+            menu:
           </Text>
           <ScreenshotRoute appName="WeChat" onScanMenu={onScanMenu} />
         </Sheet>

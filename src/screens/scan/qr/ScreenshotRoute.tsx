@@ -8,7 +8,11 @@ import { Text } from '../../../components/Text';
 
 /** How to bring a menu that opens only in another app into Menu Scan. */
 export function ScreenshotRoute({ appName, onScanMenu }: { appName: string; onScanMenu: () => void }) {
-  const steps = [`Scan the code with ${appName}.`, 'Take screenshots as you scroll the menu.', 'Come back to Menu Scan and tap Photos.'];
+  const steps = [
+    `Scan the code with ${appName}.`,
+    'Take screenshots as you scroll the menu.',
+    'Come back to Menu Scan and tap Photos.',
+  ];
   return (
     <Card>
       {steps.map((step, index) => (

@@ -40,7 +40,9 @@ export function useQrScanner() {
     if (photoUri !== undefined) {
       await qrDecoder
         .decodeQrCodes(photoUri)
-        .then(showPayloads, () => showToast({ kind: 'failure', message: 'That file did not open. Try a screenshot of it.' }));
+        .then(showPayloads, () =>
+          showToast({ kind: 'failure', message: 'That file did not open. Try a screenshot of it.' }),
+        );
     }
   }
 

@@ -1,0 +1,123 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { Column } from '../../components/Column';
+import { Divider } from '../../components/Divider';
+import { Grid } from '../../components/Grid';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { convertFromCny, convertToCny, type ExchangeRate } from '../../domain/money/exchangeRate';
+import { formatMoney } from '../../domain/money/formatMoney';
+import { parseAmount } from '../../domain/money/parseAmount';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/spacing';
+import { getMaxFontScale, typography } from '../../theme/typography';
+import { useColors } from '../../theme/useColors';
+
+const PRESET_AMOUNTS = ['10', '50', '100', '500'];
+const MAX_LARGE_RESULT_LENGTH = 10;
+
+/** `symbol` is that of the rate's currency. */
+export function Converter({ rate, symbol }: { rate: ExchangeRate; symbol: string }) {
+  const colors = useColors();
+  const styles = useStyles();
+  const [amountText, setAmountText] = useState('100');
+  const [isFromCny, setIsFromCny] = useState(true);
+  const yuan = { code: 'CNY', symbol: '¥' };
+  const foreign = { code: rate.currencyCode, symbol };
+  const [source, target] = isFromCny ? [yuan, foreign] : [foreign, yuan];
+  const convertAmount = (amount: string) =>
+    formatMoney(isFromCny ? convertFromCny(amount, rate) : convertToCny(amount, rate), target.symbol);
+  const parsed = parseAmount(amountText);
+  const resultText = parsed.kind === 'amount' ? convertAmount(parsed.amount) : '–';
+  const presets = PRESET_AMOUNTS.map(amount => ({ amount, convertedText: convertAmount(amount) }));
+  const hasLongPreset = presets.some(preset => preset.convertedText.length > 7);
+
+  return (
+    <>
+      <Column>
+        <Row>
+          <Text variant="rowTitle">{source.code}</Text>
+          <TextInput
+            aria-label={`Amount in ${source.code}`}
+            value={amountText}
+            onChangeText={setAmountText}
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            placeholder="0"
+            placeholderTextColor={colors.textSecondary}
+            maxFontSizeMultiplier={getMaxFontScale('figure')}
+            style={styles.input}
+          />
+        </Row>
+        <Row gap="md">
+          <Column flex={1}>
+            <Divider />
+          </Column>
+          <IconButton
+            icon={ArrowUpDown}
+            label="Swap currencies"
+            tone="primary"
+            onPress={() => setIsFromCny(!isFromCny)}
+          />
+          <Column flex={1}>
+            <Divider />
+          </Column>
+        </Row>
+        <Row>
+          <Text variant="rowTitle">{target.code}</Text>
+          <Column flex={1}>
+            <Text
+              aria-live="polite"
+              variant={resultText.length > MAX_LARGE_RESULT_LENGTH ? 'heading' : 'figure'}
+              color="primary"
+              align="right"
+            >
+              {resultText}
+            </Text>
+          </Column>
+        </Row>
+      </Column>
+      {parsed.kind === 'invalid' && <Notice message={parsed.message} />}
+      {parsed.kind === 'ambiguous' && (
+        <Notice
+          title="That can be read two ways"
+          message={parsed.candidates.map(amount => `${source.symbol}${amount} is ${convertAmount(amount)}`).join('\n')}
+        />
+      )}
+      <Grid columnCount={hasLongPreset ? 2 : 4} gap="sm">
+        {presets.map(({ amount, convertedText }) => (
+          <Touchable key={amount} onPress={() => setAmountText(amount)} style={styles.preset}>
+            <Text variant="label">{`${source.symbol}${amount}`}</Text>
+            <Text variant="caption" color="textSecondary">
+              {convertedText}
+            </Text>
+          </Touchable>
+        ))}
+      </Grid>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: typography.figure.fontFamily,
+    fontSize: typography.figure.fontSize,
+    textAlign: 'right',
+    color: colors.text,
+  },
+  preset: {
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+}));

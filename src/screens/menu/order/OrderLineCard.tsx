@@ -1,0 +1,58 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { StatusBanner } from '../../../components/allergens/StatusBanner';
+import { Card } from '../../../components/Card';
+import { ChineseText } from '../../../components/ChineseText';
+import { Column } from '../../../components/Column';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Row';
+import { Text } from '../../../components/Text';
+import type { MenuIndex } from '../../../domain/menu/buildMenuIndex';
+import { MAX_QUANTITY, type OrderLine } from '../../../domain/order/orderLine';
+import { useStores } from '../../../hooks/useStores';
+import { useWrite } from '../../../hooks/useWrite';
+import { spacing } from '../../../theme/spacing';
+import { PriceList } from '../PriceList';
+
+export const OrderLineCard = memo(function OrderLineCard({
+  line,
+  menuIndex,
+}: {
+  line: OrderLine;
+  menuIndex: MenuIndex;
+}) {
+  const { orderStore } = useStores();
+  const changeQuantity = useWrite((difference: 1 | -1) => orderStore.changeQuantity(line, difference));
+  const findIngredients = (ids: string[]) => ids.flatMap(id => menuIndex.ingredientsById.get(id) ?? []);
+  const ingredients = {
+    usual: findIngredients(line.ingredientIds.usual),
+    optional: findIngredients(line.ingredientIds.optional),
+  };
+  const name = line.nameEn || line.nameZh;
+  return (
+    <Card isPadded={false}>
+      <StatusBanner item={{ ingredients, matchType: line.matchType }} />
+      <Column gap="xs" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
+        <Row align="flex-start">
+          <Column flex={1}>
+            <Text variant="rowTitle">{name}</Text>
+            <ChineseText color="textSecondary">{line.nameZh}</ChineseText>
+          </Column>
+          {line.price && <PriceList prices={[line.price]} />}
+        </Row>
+        <Row gap="md" justify="flex-end">
+          <IconButton icon={Minus} label={`One fewer: ${name}`} tone="muted" onPress={() => changeQuantity(-1)} />
+          <Text variant="rowTitle">{line.quantity}</Text>
+          <IconButton
+            icon={Plus}
+            label={`One more: ${name}`}
+            tone="primary"
+            isDisabled={line.quantity >= MAX_QUANTITY}
+            onPress={() => changeQuantity(1)}
+          />
+        </Row>
+      </Column>
+    </Card>
+  );
+});
