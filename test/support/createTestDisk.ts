@@ -12,6 +12,7 @@ export function createTestDisk() {
   const pathsByFileName = new Map();
   const executedStatements = [];
   let failingPattern = null;
+  let releasePromise = Promise.resolve();
 
   function getPath(fileName) {
     if (!pathsByFileName.has(fileName)) {
@@ -25,6 +26,7 @@ export function createTestDisk() {
     return {
       close: driver.close,
       async execute(sql, parameters) {
+        await releasePromise;
         if (failingPattern?.test(sql)) {
           throw new Error('database or disk is full');
         }
@@ -41,6 +43,12 @@ export function createTestDisk() {
     /** Makes every statement that matches `pattern` fail. Null ends the failures. */
     failStatements(pattern) {
       failingPattern = pattern;
+    },
+    /** Delays every statement until the returned function is called. */
+    holdStatements() {
+      let releaseStatements;
+      releasePromise = new Promise(resolve => (releaseStatements = resolve));
+      return releaseStatements;
     },
     async damageFile(fileName) {
       const bytes = process.getBuiltinModule('node:buffer').Buffer.alloc(8192, 'not a database');
