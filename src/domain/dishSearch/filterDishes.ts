@@ -19,7 +19,8 @@ export function filterDishes(
 ): Dish[] {
   // Judging each ingredient once is about 20 times less work than judging each dish.
   const flaggedIds = new Set(hidesFlagged ? listFlaggedIngredientIds(restrictions, menuIndex) : []);
-  const isFlagged = (ingredientId: string) => flaggedIds.has(ingredientId);
+  // A bound built-in spares one interpreted call for each ingredient of each dish.
+  const isFlagged = flaggedIds.has.bind(flaggedIds);
   return dishes.filter(
     dish =>
       (cuisine === null || dish.cuisine === cuisine) &&

@@ -81,7 +81,7 @@ function narrowByWord(searchIndex: DishSearchIndex, candidates: Matches, word: Q
 
   const inflections = listInflections(text);
   // `text` is normalised, so it has no metacharacters. Every inflection starts with `stem`, which is cheaper to find.
-  const pattern = new RegExp(`\\b(?:${inflections.join('|')}${isPrefix ? `|${text}\\w*` : ''})\\b`);
+  const pattern = new RegExp(`\\b(?:${inflections.join('|')}${isPrefix ? `|${text}\\w*` : ''})\\b`, 'y');
   const stem = text.replace(/(...)(?:ies|ed|es|[esy])$/, '$1');
   const searchesDescriptions = text.length >= MIN_DESCRIPTION_WORD_LENGTH;
   const matches = new Map<number, number>();
@@ -90,9 +90,20 @@ function narrowByWord(searchIndex: DishSearchIndex, candidates: Matches, word: Q
     const description = descriptions[dishIndex];
     if (wordRank) {
       matches.set(dishIndex, rank + wordRank);
-    } else if (searchesDescriptions && description?.includes(stem) && pattern.test(description)) {
+    } else if (searchesDescriptions && description?.includes(stem) && matchesAtStem(description, stem, pattern)) {
       matches.set(dishIndex, rank + RANKS.description);
     }
   });
   return matches;
+}
+
+/** Tries the sticky `pattern` only where `stem` occurs, because an interpreted regular expression scans slowly. */
+function matchesAtStem(text: string, stem: string, pattern: RegExp): boolean {
+  for (let index = text.indexOf(stem); index !== -1; index = text.indexOf(stem, index + 1)) {
+    pattern.lastIndex = index;
+    if (pattern.test(text)) {
+      return true;
+    }
+  }
+  return false;
 }
