@@ -18,9 +18,11 @@ export class OrderStore {
     return getOrderTotal(this.lines);
   }
 
-  /** Counts every size of the dish. */
+  /** Counts every size of the dish. It is computed per dish, so a tap re-renders one row of a menu. */
   getQuantity(normalizedName: string): number {
-    return getOrderTotal(this.lines.filter(line => line.normalizedName === normalizedName)).dishCount;
+    return computed(
+      () => getOrderTotal(this.lines.filter(line => line.normalizedName === normalizedName)).dishCount,
+    ).get();
   }
 
   async loadLines(): Promise<void> {
