@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { listSeriousViolations } from '../support/listSeriousViolations';
 
 const LAYOUT_DELAY_MS = 250;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -32,11 +32,4 @@ export async function captureScreen(page: Page, name: string, { isDense = false,
 async function writeScreenshot(page: Page, relativePath: string) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({ path: `screenshots/${relativePath}.png` });
-}
-
-async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
 }

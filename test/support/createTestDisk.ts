@@ -51,7 +51,7 @@ export function createTestDisk() {
       return releaseStatements;
     },
     async damageFile(fileName) {
-      const bytes = process.getBuiltinModule('node:buffer').Buffer.alloc(8192, 'not a database');
+      const bytes = new TextEncoder().encode('not a database'.repeat(600));
       (await sqlitePromise).capi.sqlite3_js_posix_create_file(getPath(fileName), bytes);
     },
     /** Runs one or more statements, and resolves to the rows of the first that has any. */

@@ -38,12 +38,8 @@ export async function pickFiles(page: Page, buttonName: string, files: Parameter
   await (await chooserPromise).setFiles(files);
 }
 
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true }).first();
-}
-
 export async function waitForText(page: Page, text: string | RegExp) {
-  await expect(getVisibleText(page, text)).toBeVisible();
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 export async function fillField(page: Page, label: string, text: string) {

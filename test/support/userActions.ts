@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/components/tabRole';
 import { buildRecognitionResult } from './records';
 import { flushPromises, launchApp } from './renderApp';
 
@@ -13,7 +14,7 @@ export function pressButton(name) {
 }
 
 export function pressTab(name) {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 export async function enterText(label, text) {
