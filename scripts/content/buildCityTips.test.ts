@@ -23,7 +23,7 @@ it.each([
 ])('reports %s with its file and row', (message, cityId, dishNames) => {
   writeFileSync(
     path.join(contentDirectory, 'city-tips.tsv'),
-    `city\tarrival\ttransport\tfood\tdishes\tchecked_on\n${cityId}\tTrain.\tMetro.\tDuck.\t${dishNames}\t2027-01-09\n`,
+    `city\tarrival\ttransport\tfood\tdishes\twritten_on\n${cityId}\tTrain.\tMetro.\tDuck.\t${dishNames}\t2027-01-09\n`,
   );
 
   expect(() => buildCityTips(contentDirectory, cityIds, dishes)).toThrow(`city-tips.tsv:2: ${message}`);

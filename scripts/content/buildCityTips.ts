@@ -9,7 +9,7 @@ const { shape } = cityTipSchema;
 const rowSchema = cityTipSchema.pick({ arrival: true, transport: true, food: true }).extend({
   city: shape.cityId,
   dishes: listCellSchema.pipe(shape.dishIds),
-  checked_on: shape.checkedOn,
+  written_on: shape.writtenOn,
 });
 
 /** The `dishes` column holds Chinese names or aliases, which become dish IDs. */
@@ -36,6 +36,6 @@ export function buildCityTips(
     });
     assertUnique([row], 'dish', () => dishIds);
     const { arrival, transport, food } = row;
-    return { cityId: row.city, arrival, transport, food, dishIds, checkedOn: row.checked_on };
+    return { cityId: row.city, arrival, transport, food, dishIds, writtenOn: row.written_on };
   });
 }

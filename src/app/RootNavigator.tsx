@@ -43,7 +43,8 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 const OVERLAY_OPTIONS = { animation: 'fade_from_bottom' } as const;
-// A horizontal swipe changes the card here, so it must not also go back.
+// On these screens a horizontal swipe changes the photo or card, so it must not also go back.
+const PHOTO_OPTIONS = { ...OVERLAY_OPTIONS, gestureEnabled: false };
 const DRIVER_MODE_OPTIONS = { orientation: 'landscape', animation: 'fade', gestureEnabled: false } as const;
 
 export const RootNavigator = observer(function RootNavigator() {
@@ -65,7 +66,7 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="Scan" component={ScanScreen} options={OVERLAY_OPTIONS} />
           <Stack.Screen name="ScanHistory" component={ScanHistoryScreen} />
           <Stack.Screen name="MenuResult" component={MenuResultScreen} />
-          <Stack.Screen name="MenuPhoto" component={MenuPhotoScreen} options={OVERLAY_OPTIONS} />
+          <Stack.Screen name="MenuPhoto" component={MenuPhotoScreen} options={PHOTO_OPTIONS} />
           <Stack.Screen name="DishDetail" component={DishDetailScreen} />
           <Stack.Screen name="AllergyCard" component={AllergyCardScreen} />
           <Stack.Screen name="MedicalCard" component={MedicalCardScreen} />
@@ -76,7 +77,6 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="EmergencyPhrases" component={EmergencyPhrasesScreen} />
           <Stack.Screen name="EditContact" component={EditContactScreen} />
           <Stack.Screen name="EditMedicalProfile" component={EditMedicalProfileScreen} />
-          <Stack.Screen name="LostPassport" component={LostPassportScreen} />
           <Stack.Screen name="Dictionary" component={DictionaryScreen} />
           <Stack.Screen name="PasteMenu" component={PasteMenuScreen} />
           <Stack.Screen name="Order" component={OrderScreen} />
@@ -84,7 +84,7 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="EditOwnRate" component={EditOwnRateScreen} />
           <Stack.Screen name="EditCheckIn" component={EditCheckInScreen} />
           <Stack.Screen name="CheckInDetail" component={CheckInDetailScreen} />
-          <Stack.Screen name="CheckInPhotos" component={CheckInPhotosScreen} options={OVERLAY_OPTIONS} />
+          <Stack.Screen name="CheckInPhotos" component={CheckInPhotosScreen} options={PHOTO_OPTIONS} />
           <Stack.Screen name="Badges" component={BadgesScreen} />
           <Stack.Screen name="Offers" component={OffersScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -99,6 +99,7 @@ export const RootNavigator = observer(function RootNavigator() {
           <Stack.Screen name="EmergencyNumbers" component={EmergencyNumbersScreen} />
         </>
       )}
+      <Stack.Screen name="LostPassport" component={LostPassportScreen} />
       <Stack.Screen name="ShowCard" component={ShowCardScreen} options={OVERLAY_OPTIONS} />
       <Stack.Screen name="DriverMode" component={DriverModeScreen} options={DRIVER_MODE_OPTIONS} />
     </Stack.Navigator>

@@ -6,6 +6,7 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Siren from 'lucide-react-native/icons/siren';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from '../components/Icon';
+import { TAB_ROLE } from '../components/tabRole';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { TabParamList } from '../screens/routes';
@@ -20,7 +21,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const isSelected = state.routes[state.index]?.name === name;
     const color = isSelected ? selectedColor : 'textSecondary';
     return (
-      <Touchable role="tab" aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+      <Touchable
+        role={TAB_ROLE}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(name)}
+        style={styles.tab}
+      >
         <Icon icon={icon} color={color} size={24} strokeWidth={isSelected ? 2.2 : 1.9} />
         <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
           {name}
@@ -35,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {renderTab('Home', House)}
       {renderTab('Cards', MessageSquareText)}
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label="Scan"
         onPress={() => navigation.navigate('Scan', { mode: 'menu' })}
         style={styles.tab}

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/spacing';
 import { Column } from './Column';
 import { Text } from './Text';
+
+/** In a shorter window the illustration would push the buttons off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 680;
 
 interface EmptyStateProps {
   /** Usually a `SpotIllustration`. */
@@ -15,10 +18,11 @@ interface EmptyStateProps {
 
 /** The layout of every empty, offline, denied and error state. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
       <Column gap="sm" align="center">
-        {illustration}
+        {hasRoomForIllustration && illustration}
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

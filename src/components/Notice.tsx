@@ -33,7 +33,7 @@ export function Notice({ message, title, icon = Info, tone = 'warning', children
         <Text color={foreground} style={styles.message}>
           {message}
         </Text>
-        {children}
+        {Boolean(children) && <Column style={styles.controls}>{children}</Column>}
       </Column>
     </Row>
   );
@@ -41,5 +41,6 @@ export function Notice({ message, title, icon = Info, tone = 'warning', children
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.button },
+  controls: { maxWidth: '100%', paddingTop: spacing.xs },
   message: { fontSize: 14, lineHeight: 20 },
 });

@@ -41,6 +41,7 @@ export function Screen({
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need the padding.
     <KeyboardAvoidingView
+      testID="screen"
       behavior="padding"
       keyboardVerticalOffset={-insetPadding.paddingBottom}
       style={[styles.body, { backgroundColor: colors[background] }]}

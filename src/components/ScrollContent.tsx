@@ -8,12 +8,15 @@ type ScrollContentProps = Pick<ScrollViewProps, 'children' | 'refreshControl'>;
 export function ScrollContent({ children, refreshControl }: ScrollContentProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
-  const viewportHeightRef = useRef(0);
+  const viewportRef = useRef({ offset: 0, height: 0 });
 
   const revealFocusedField = useCallback(() => {
     if (Keyboard.isVisible() && contentRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top + height + spacing.xxl - viewportHeightRef.current) });
+        const minOffset = top + height + spacing.xxl - viewportRef.current.height;
+        if (minOffset > viewportRef.current.offset) {
+          scrollViewRef.current?.scrollTo({ y: minOffset });
+        }
       });
     }
   }, []);
@@ -28,9 +31,11 @@ export function ScrollContent({ children, refreshControl }: ScrollContentProps) 
     <ScrollView
       ref={scrollViewRef}
       onLayout={event => {
-        viewportHeightRef.current = event.nativeEvent.layout.height;
+        viewportRef.current.height = event.nativeEvent.layout.height;
         revealFocusedField();
       }}
+      onScroll={event => (viewportRef.current.offset = event.nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       // Lets a hardware keyboard scroll content that has no control.
       tabIndex={0}
       refreshControl={refreshControl}

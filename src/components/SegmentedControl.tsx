@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/spacing';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.segment}

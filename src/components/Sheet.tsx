@@ -31,14 +31,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }] }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Animated.View>

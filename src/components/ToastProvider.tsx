@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { ShowToastContext, type Toast } from '../hooks/useShowToast';
 import { CurrentToastContext, ToastView } from './ToastView';
 
@@ -7,12 +7,12 @@ const DURATIONS_MS = { success: 2000, failure: 6000 };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [toast]);

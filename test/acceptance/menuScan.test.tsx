@@ -122,11 +122,12 @@ it('flags an open scan as soon as allergens are set from it', async () => {
   expect(screen.getByText('Contains peanut')).toBeOnTheScreen();
 });
 
-it('turns the torch on', async () => {
+it('keeps the torch on from Menu to QR mode', async () => {
   await renderApp();
   await pressTab('Scan');
 
   await pressButton('Turn torch on');
+  await pressTab('QR code');
 
   expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', true);
 });

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme/spacing';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** The label above a control, and its hint and error below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" style={styles.inset}>

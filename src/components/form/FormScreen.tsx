@@ -31,6 +31,8 @@ export function FormScreen<Values extends FieldValues, Output>(props: FormScreen
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty && !isFinished, ({ data }) => setBlockedAction(data.action));
+  // On iOS, a modal that opens while a back swipe is being cancelled can freeze the app.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty]);
   const leaveScreen = useEffectEvent(onFinish ?? (() => navigation.goBack()));
   // An effect, so that the render which lifts `usePreventRemove` comes first.
   useEffect(() => {

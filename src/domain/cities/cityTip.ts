@@ -10,7 +10,7 @@ export const cityTipSchema = z.object({
   transport: textSchema,
   food: textSchema,
   dishIds: z.array(textSchema).min(1),
-  checkedOn: z.iso.date(),
+  writtenOn: z.iso.date(),
 });
 
 export type CityTip = z.infer<typeof cityTipSchema>;

@@ -20,3 +20,8 @@ export const countrySchema = z.object({
 
 export type Currency = z.infer<typeof currencySchema>;
 export type Country = z.infer<typeof countrySchema>;
+
+/** A saved currency that a later pack has dropped is shown by its code. */
+export function findCurrency(currencies: readonly Currency[], code: string): Currency {
+  return currencies.find(currency => currency.code === code) ?? { code, name: code, symbol: `${code} ` };
+}

@@ -1,13 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BadgeMedal } from '../../components/art/badges/BadgeMedal';
 import { Column } from '../../components/Column';
 import { Text } from '../../components/Text';
+import { TOP_BAR_HEIGHT } from '../../components/TopBar';
 import { Touchable } from '../../components/Touchable';
 import type { Badge } from '../../domain/badges/badge';
 import { formatList } from '../../domain/text/formatList';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStores } from '../../hooks/useStores';
 import { useWrite } from '../../hooks/useWrite';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -33,10 +35,10 @@ export function BadgeCelebration({ badges, onOpenBadges }: { badges: readonly Ba
 
   useEffect(() => {
     progress.set(withSpring(1, { duration: 700, dampingRatio: 0.55 }));
-    AccessibilityInfo.announceForAccessibility(`${title}: ${names}`);
     const timer = setTimeout(() => finishOnTimeout(), DURATION_MS);
     return () => clearTimeout(timer);
-  }, [progress, title, names]);
+  }, [progress]);
+  useAnnouncement(`${title}: ${names}`);
   const bannerStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (progress.get() - 1) * 140 }] }));
   const medalStyle = useAnimatedStyle(() => ({
     transform: [{ scale: progress.get() }, { rotate: `${(progress.get() - 1) * 90}deg` }],
@@ -49,7 +51,7 @@ export function BadgeCelebration({ badges, onOpenBadges }: { badges: readonly Ba
 
   return (
     !isFinished && (
-      <Animated.View style={[styles.container, { top: insets.top + spacing.sm }, bannerStyle]}>
+      <Animated.View style={[styles.container, { top: insets.top + TOP_BAR_HEIGHT + spacing.xs }, bannerStyle]}>
         <Touchable onPress={openBadges} style={styles.banner}>
           <Animated.View style={[styles.medals, medalStyle]}>
             {badges.slice(0, MAX_MEDAL_COUNT).map(badge => (

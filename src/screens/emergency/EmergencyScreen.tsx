@@ -56,5 +56,5 @@ function Tile({ icon, label, onPress }: { icon: IconComponent; label: string; on
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: 0 },
+  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ChineseText } from '../../components/ChineseText';
 import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
@@ -41,7 +42,14 @@ export function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) 
           <Column>
             <Text variant="label">Take with you</Text>
             {documents.map(document => (
-              <Text key={document} color="textSecondary">{`• ${document}`}</Text>
+              <Row key={document} align="flex-start">
+                <Text aria-hidden color="primary">
+                  •
+                </Text>
+                <Text color="textSecondary" style={{ flex: 1 }}>
+                  {document}
+                </Text>
+              </Row>
             ))}
           </Column>
           <Button

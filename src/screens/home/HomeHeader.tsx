@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MountainBackdrop } from '../../components/art/MountainBackdrop';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
@@ -14,9 +14,13 @@ import { TRIP_TYPE_NAMES } from '../../domain/trip/trip';
 import { useStores } from '../../hooks/useStores';
 import { radii, spacing } from '../../theme/spacing';
 
+/** In a narrower window the largest headline would reach the sun. */
+const MIN_DISPLAY_HEADLINE_WIDTH = 360;
+
 export const HomeHeader = observer(function HomeHeader() {
   const navigation = useNavigation();
   const { contentStore, tripStore } = useStores();
+  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_HEADLINE_WIDTH;
   const { trip, phase } = tripStore;
   const cityName = contentStore.getCityName(trip.cityId);
   const countdown = phase.kind === 'undated' ? null : describeTripPhase(phase, cityName);
@@ -29,7 +33,7 @@ export const HomeHeader = observer(function HomeHeader() {
       </Row>
       {countdown ? (
         <Column gap="xs">
-          <Text role="heading" variant="display" color="onFill" maxFontSizeMultiplier={1}>
+          <Text role="heading" variant={isNarrow ? 'figure' : 'display'} color="onFill" maxFontSizeMultiplier={1}>
             {countdown.headline}
           </Text>
           <Text color="onFillSecondary" style={styles.detail}>
@@ -56,7 +60,7 @@ export const HomeHeader = observer(function HomeHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 236,
+    minHeight: 216,
     paddingTop: spacing.sm,
     paddingBottom: 72,
     paddingLeft: 20,

@@ -36,10 +36,10 @@ export const JourneySummary = observer(function JourneySummary({ route }: { rout
         <Text role="heading" variant="heading">
           {formatCount(cityCount, 'city', 'cities')}
         </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-        >{`${formatCount(dayCount, 'day')} · ${formatDecimal(getRouteDistanceKm(route), 0)} km`}</Text>
+        <Text variant="caption" color="textSecondary">
+          {formatCount(dayCount, 'day')}
+          {cityCount > 1 && ` · ${formatDecimal(getRouteDistanceKm(route), 0)} km`}
+        </Text>
       </Column>
       <Button {...buttonProps} isCompact />
     </Row>

@@ -29,7 +29,7 @@ export const CityTips = observer(function CityTips({ cityId }: { cityId: string 
         title={`${contentStore.getCityName(cityId)} tips`}
         accessory={
           <Text variant="caption" color="textSecondary">
-            {formatDate(tip.checkedOn, 'long')}
+            {`Written ${formatDate(tip.writtenOn, 'long')}`}
           </Text>
         }
       >

@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { convertFromCny, convertToCny, type ExchangeRate } from '../../domain/money/exchangeRate';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { parseAmount } from '../../domain/money/parseAmount';
+import type { Currency } from '../../domain/trip/country';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/spacing';
 import { getMaxFontScale, typography } from '../../theme/typography';
@@ -19,16 +20,14 @@ import { useColors } from '../../theme/useColors';
 
 const PRESET_AMOUNTS = ['10', '50', '100', '500'];
 const MAX_LARGE_RESULT_LENGTH = 10;
+const YUAN: Currency = { code: 'CNY', name: 'Chinese Yuan', symbol: '¥' };
 
-/** `symbol` is that of the rate's currency. */
-export function Converter({ rate, symbol }: { rate: ExchangeRate; symbol: string }) {
+export function Converter({ rate, currency }: { rate: ExchangeRate; currency: Currency }) {
   const colors = useColors();
   const styles = useStyles();
   const [amountText, setAmountText] = useState('100');
   const [isFromCny, setIsFromCny] = useState(true);
-  const yuan = { code: 'CNY', symbol: '¥' };
-  const foreign = { code: rate.currencyCode, symbol };
-  const [source, target] = isFromCny ? [yuan, foreign] : [foreign, yuan];
+  const [source, target] = isFromCny ? [YUAN, currency] : [currency, YUAN];
   const convertAmount = (amount: string) =>
     formatMoney(isFromCny ? convertFromCny(amount, rate) : convertToCny(amount, rate), target.symbol);
   const parsed = parseAmount(amountText);
@@ -40,7 +39,7 @@ export function Converter({ rate, symbol }: { rate: ExchangeRate; symbol: string
     <>
       <Column>
         <Row>
-          <Text variant="rowTitle">{source.code}</Text>
+          <CurrencyLabel currency={source} />
           <TextInput
             aria-label={`Amount in ${source.code}`}
             value={amountText}
@@ -69,7 +68,7 @@ export function Converter({ rate, symbol }: { rate: ExchangeRate; symbol: string
           </Column>
         </Row>
         <Row>
-          <Text variant="rowTitle">{target.code}</Text>
+          <CurrencyLabel currency={target} />
           <Column flex={1}>
             <Text
               aria-live="polite"
@@ -100,6 +99,17 @@ export function Converter({ rate, symbol }: { rate: ExchangeRate; symbol: string
         ))}
       </Grid>
     </>
+  );
+}
+
+function CurrencyLabel({ currency }: { currency: Currency }) {
+  return (
+    <Column style={{ maxWidth: '40%' }}>
+      <Text variant="rowTitle">{currency.code}</Text>
+      <Text variant="caption" color="textSecondary">
+        {currency.name}
+      </Text>
+    </Column>
   );
 }
 

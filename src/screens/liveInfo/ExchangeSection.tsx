@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { formatRate } from '../../domain/money/exchangeRate';
+import { findCurrency } from '../../domain/trip/country';
 import { useStores } from '../../hooks/useStores';
 import { spacing } from '../../theme/spacing';
 import { Converter } from './Converter';
@@ -35,7 +36,7 @@ export const ExchangeSection = observer(function ExchangeSection() {
       )}
       {rate ? (
         <>
-          <Converter rate={rate} symbol={contentStore.getCurrencySymbol(currencyCode)} />
+          <Converter rate={rate} currency={findCurrency(contentStore.guide.currencies, currencyCode)} />
           <Column>
             <Text variant="caption" color="textSecondary" align="center">
               {formatRate(rate)}

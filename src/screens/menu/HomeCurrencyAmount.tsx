@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { Text } from '../../components/Text';
 import { convertFromCny } from '../../domain/money/exchangeRate';
 import { formatMoney } from '../../domain/money/formatMoney';
+import { findCurrency } from '../../domain/trip/country';
 import { useStores } from '../../hooks/useStores';
 
 /** Nothing until there is a rate. */
@@ -11,7 +12,10 @@ export const HomeCurrencyAmount = observer(function HomeCurrencyAmount({ cnyAmou
   return (
     rate && (
       <Text variant="caption" color="textSecondary" align="right">
-        {formatMoney(convertFromCny(cnyAmount, rate), contentStore.getCurrencySymbol(rate.currencyCode))}
+        {formatMoney(
+          convertFromCny(cnyAmount, rate),
+          findCurrency(contentStore.guide.currencies, rate.currencyCode).symbol,
+        )}
       </Text>
     )
   );

@@ -33,10 +33,14 @@ export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuIte
           {dish ? <Text color="textSecondary">{dish.description}</Text> : <WordByWordText words={item.words} />}
         </Column>
       </Touchable>
+      {!dish && (
+        <Column style={styles.translation}>
+          <TranslateButton text={item.sourceText} />
+        </Column>
+      )}
       <Row style={styles.footer}>
         <Row gap="xs" canWrap style={styles.tags}>
           <AllergenTags ingredients={item.ingredients} />
-          {!dish && <TranslateButton text={item.sourceText} />}
         </Row>
         <AddToOrderButton item={item} appearance="icon" />
       </Row>
@@ -86,6 +90,7 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   name: { flexShrink: 1 },
   chineseName: { rowGap: 0, columnGap: 6 },
+  translation: { paddingHorizontal: spacing.lg },
   footer: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   tags: { flex: 1, paddingVertical: spacing.xs },
 });

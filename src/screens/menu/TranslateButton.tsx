@@ -1,12 +1,15 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
-import { Column } from '../../components/Column';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { countCharacters } from '../../domain/text/createTextSchema';
 import { MAX_TRANSLATION_LENGTH } from '../../domain/translation/translation';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import type { Translator } from '../../services/Backend';
+import { spacing } from '../../theme/spacing';
 
 type TranslationState = { status: 'idle' | 'pending' } | { status: 'translated' | 'failed'; text: string };
 
@@ -14,6 +17,7 @@ type TranslationState = { status: 'idle' | 'pending' } | { status: 'translated' 
 export function TranslateButton({ text }: { text: string }) {
   const { backend } = useServices();
   const [state, setState] = useState<TranslationState>({ status: 'idle' });
+  useAnnouncement('text' in state ? state.text : undefined);
 
   function requestTranslation(translator: Translator) {
     if (countCharacters(text) > MAX_TRANSLATION_LENGTH) {
@@ -40,13 +44,19 @@ export function TranslateButton({ text }: { text: string }) {
     return <Text>{`Machine translation: ${state.text}`}</Text>;
   }
   return (
-    <Column align="flex-start">
+    <Row canWrap style={styles.row}>
       <TextButton label="Translate" icon={Languages} onPress={() => requestTranslation(backend.translator)} />
       {state.status === 'failed' && (
-        <Text role="alert" variant="caption" color="warning">
+        <Text role="alert" variant="caption" color="warning" style={styles.message}>
           {state.text}
         </Text>
       )}
-    </Column>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Lines the button's icon up with the text above it.
+  row: { marginLeft: -spacing.xs, rowGap: 0 },
+  message: { flexShrink: 1 },
+});

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/BackButton';
@@ -28,15 +28,14 @@ export function CameraLayout({ camera, mode, title, action, onQrCodeRead, onPick
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const { status } = camera;
+  const { status, isTorchOn } = camera;
 
   const torchButton = status === 'ready' && (
     <IconButton
       icon={Flashlight}
       label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
       tone={isTorchOn ? 'primaryFill' : 'onPhoto'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
+      onPress={camera.toggleTorch}
     />
   );
   return (

@@ -5,6 +5,8 @@ import type { CameraHandle } from '../../services/Camera';
 export interface Camera {
   status: 'checking' | 'ready' | 'denied' | 'failed';
   handleRef: RefObject<CameraHandle | null>;
+  isTorchOn: boolean;
+  toggleTorch: () => void;
   reportFailure: () => void;
   restartCamera: () => void;
 }
@@ -14,6 +16,7 @@ export function useCamera(): Camera {
   const { cameraPermission, foregroundEvents } = useServices();
   const handleRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<Camera['status']>('checking');
+  const [isTorchOn, setIsTorchOn] = useState(false);
 
   useEffect(() => {
     function applyPermission(permission: Promise<boolean>) {
@@ -30,5 +33,12 @@ export function useCamera(): Camera {
     });
   }, [cameraPermission, foregroundEvents]);
 
-  return { status, handleRef, reportFailure: () => setStatus('failed'), restartCamera: () => setStatus('ready') };
+  return {
+    status,
+    handleRef,
+    isTorchOn,
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    reportFailure: () => setStatus('failed'),
+    restartCamera: () => setStatus('ready'),
+  };
 }

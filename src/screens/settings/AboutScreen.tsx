@@ -15,6 +15,11 @@ export function AboutScreen() {
         title="About allergen warnings"
         message="The dictionary is model-labelled: AI models wrote and cross-checked it, and no clinician has reviewed it. Recipes vary and photos can be misread, so always ask the kitchen and carry your medicine."
       />
+      <Notice
+        tone="neutral"
+        title="About the phrases and tips"
+        message="AI models wrote these too. No native speaker or clinician has reviewed the Chinese or the medical wording."
+      />
       <Section title="Privacy">
         <RowGroup>
           <ListRow

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { ANSWER_SETS, type Answer, type AnswerSetId } from '../../domain/cards/answerSets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/spacing';
@@ -18,6 +19,7 @@ export function AnswerButtons({ answerSetId }: { answerSetId: AnswerSetId }) {
   const styles = useStyles();
   const { haptics } = useServices();
   const [chosenAnswer, setChosenAnswer] = useState<Answer | null>(null);
+  useAnnouncement(chosenAnswer?.meaning);
 
   function chooseAnswer(answer: Answer) {
     haptics.playEffect(answer.severity === 'danger' ? 'alert' : 'tick');

@@ -86,7 +86,7 @@ export const CardFullView = observer(function CardFullView({
         <Column flex={1} onLayout={onLayout}>
           <ScrollContent key={chineseText}>
             <Column gap="sm" style={{ paddingTop: spacing.md }}>
-              <FittedChineseText card={card} box={textBox} limits={FONT_SIZE_LIMITS} />
+              <FittedChineseText card={card} box={textBox} limits={FONT_SIZE_LIMITS} isBalanced />
               {card.pinyin !== undefined && <Text color="primary">{card.pinyin}</Text>}
             </Column>
             {card.en !== '' && <Divider />}

@@ -1,5 +1,6 @@
 import { Text as NativeText, View } from 'react-native';
 import { ChineseText } from '../../components/ChineseText';
+import { avoidShortLastLines } from '../../domain/cards/avoidShortLastLines';
 import type { CardContent } from '../../domain/cards/cardContent';
 import { fitFontSize, LINE_HEIGHT_RATIO } from '../../domain/cards/fitFontSize';
 import { splitHighlights } from '../../domain/cards/splitHighlights';
@@ -10,10 +11,12 @@ interface FittedChineseTextProps {
   card: CardContent;
   box: Size;
   limits: { min: number; max: number };
+  /** Gives up a little size for better line breaks. */
+  isBalanced?: boolean;
 }
 
 /** A card's Chinese at the largest size that fits `box`. */
-export function FittedChineseText({ card, box, limits }: FittedChineseTextProps) {
+export function FittedChineseText({ card, box, limits, isBalanced }: FittedChineseTextProps) {
   const colors = useColors();
   const blocks = (
     [
@@ -22,7 +25,8 @@ export function FittedChineseText({ card, box, limits }: FittedChineseTextProps)
       { text: card.zh, scale: 1, color: 'text' },
     ] as const
   ).filter(block => block.text !== '');
-  const baseSize = fitFontSize(blocks, box, limits);
+  const largestSize = fitFontSize(blocks, box, limits);
+  const baseSize = isBalanced ? avoidShortLastLines(blocks, box.width, largestSize) : largestSize;
   return (
     <View testID="fitted-text">
       {blocks.map(({ text, scale, color }) => (

@@ -6,6 +6,7 @@ import { Column } from '../../../components/Column';
 import { SearchField } from '../../../components/form/SearchField';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import { TopBar } from '../../../components/TopBar';
 import { NO_DISH_FILTERS } from '../../../domain/dishSearch/filterDishes';
 import { useStores } from '../../../hooks/useStores';
@@ -34,7 +35,19 @@ export const DictionaryScreen = observer(function DictionaryScreen({ navigation 
     </>
   );
   return (
-    <Screen isScrollable={false} topBar={<TopBar title="Dishes" actions={actions} />}>
+    <Screen
+      isScrollable={false}
+      topBar={
+        <TopBar
+          title={
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={{ alignSelf: 'flex-start' }}>
+              Dishes
+            </Text>
+          }
+          actions={actions}
+        />
+      }
+    >
       <Column gap="sm" style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }}>
         <SearchField label="English, Chinese or pinyin" value={query} onChange={setQuery} />
         <DishFilterChips filters={filters} onChange={setFilters} />

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
@@ -12,6 +13,8 @@ import { createOrderLine } from '../../../domain/order/orderLine';
 import { useServices } from '../../../hooks/useServices';
 import { useStores } from '../../../hooks/useStores';
 import { useWrite } from '../../../hooks/useWrite';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { radii } from '../../../theme/spacing';
 import { PriceList } from '../PriceList';
 
 interface AddToOrderButtonProps {
@@ -21,6 +24,7 @@ interface AddToOrderButtonProps {
 
 /** Asks which price is meant when the menu gives several. */
 export const AddToOrderButton = observer(function AddToOrderButton({ item, appearance }: AddToOrderButtonProps) {
+  const styles = useStyles();
   const { haptics } = useServices();
   const { orderStore } = useStores();
   const [isChoosingPrice, setIsChoosingPrice] = useState(false);
@@ -44,15 +48,27 @@ export const AddToOrderButton = observer(function AddToOrderButton({ item, appea
           style={{ flexGrow: 1 }}
         />
       ) : (
-        <>
-          {quantity > 0 && <Text variant="label" color="primary">{`× ${quantity}`}</Text>}
+        <View>
           <IconButton
             icon={Plus}
             label={`Add to order: ${name}`}
             tone={quantity > 0 ? 'primaryFill' : 'primary'}
             onPress={addItem}
           />
-        </>
+          {quantity > 0 && (
+            <View style={styles.badge}>
+              <Text
+                variant="tag"
+                color="background"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+                aria-label={`${quantity} in the order`}
+              >
+                {quantity}
+              </Text>
+            </View>
+          )}
+        </View>
       )}
       {isChoosingPrice && (
         <Sheet title="Which one?" onClose={() => setIsChoosingPrice(false)}>
@@ -71,3 +87,18 @@ export const AddToOrderButton = observer(function AddToOrderButton({ item, appea
     </>
   );
 });
+
+const useStyles = createThemedStyles(colors => ({
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    minWidth: 22,
+    padding: 1,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.text,
+    pointerEvents: 'none',
+  },
+}));
