@@ -31,7 +31,7 @@ describe('prices in their own boxes', () => {
     expect(summarizeItems(analyzeLines(...names, ...prices))).toEqual(['回锅肉 38', '牛肉面 18', '蛋炒饭 12']);
   });
 
-  it.each(['羊22', 'x22/份', '22雹'])('reads the misrecognised currency of %s', text => {
+  it.each(['羊22', 'x22/份', '22雹', '3$22'])('reads the misrecognised currency of %s', text => {
     expect(summarizeItems(analyzeLines(buildLine('回锅肉', 0, 0), buildLine(text, 400, 0)))).toEqual(['回锅肉 22']);
   });
 });
@@ -122,6 +122,10 @@ describe('other lines', () => {
   it.each([
     '凉菜',
     '招牌推荐',
+    '招牌川菜',
+    '铁板类',
+    '酒水饮料',
+    '元/串',
     '订餐电话：010-65122277',
     '地址：四川省成都市春熙路12号',
     '营业时间 10:00-22:00',

@@ -1,11 +1,12 @@
 import type { MenuIndex } from './buildMenuIndex';
+import { createMenuItem } from './createMenuItem';
 import { isMenuItem } from './isMenuItem';
-import { isItemName, type Entry } from './layout/entry';
+import { isItemName, listWithParts, type Entry } from './layout/entry';
 import { groupEntries } from './layout/groupEntries';
 import { joinCharacterBoxes } from './layout/joinCharacterBoxes';
 import { splitLine, type Cell } from './layout/splitLine';
-import { createTextBox, uniteFrames } from './layout/textBox';
-import type { IngredientList, MenuItem } from './menuItem';
+import { createTextBox } from './layout/textBox';
+import type { MenuItem } from './menuItem';
 import { analyzeName } from './name/analyzeName';
 import type { RecognizedLine } from './recognizedPage';
 
@@ -21,11 +22,11 @@ export function analyzeMenuPage(lines: readonly RecognizedLine[], menuIndex: Men
     .filter(({ text }) => text !== '');
   const boxes = joinCharacterBoxes(recognizedBoxes, menuIndex);
   const entriesByLine = boxes.map(box => splitLine(box, menuIndex).map(cell => createEntry(cell, menuIndex)));
-  const nameEntries = groupEntries(entriesByLine).filter(isItemName);
+  const nameEntries = groupEntries(entriesByLine, menuIndex).filter(isItemName);
 
   const itemLines = new Set(nameEntries.flatMap(listWithParts).map(({ cell }) => cell.line));
   return {
-    items: nameEntries.map(entry => createItem(entry.name.item, listWithParts(entry))),
+    items: nameEntries.map(createMenuItem),
     otherLines: boxes
       .filter(box => !itemLines.has(box))
       .map(({ sourceText, frame, isMeasured }) => (isMeasured ? { text: sourceText, frame } : { text: sourceText })),
@@ -36,28 +37,5 @@ function createEntry(cell: Cell, menuIndex: MenuIndex): Entry {
   const name = cell.text === '' ? null : analyzeName(cell.sourceText, cell.text, menuIndex);
   // Stray characters beside a price, such as a misread ¥, are not its name.
   const isPriceOnly = name && cell.prices.length > 0 && !isMenuItem(name, true);
-  return { cell, name: isPriceOnly ? null : name, owner: null, parts: [] };
-}
-
-function listWithParts(entry: Entry): Entry[] {
-  return [entry].concat(entry.parts.flatMap(listWithParts));
-}
-
-function createItem(nameItem: MenuItem, entries: Entry[]): MenuItem {
-  const item = { ...nameItem, prices: entries.flatMap(({ cell }) => cell.prices) };
-  for (const { cell, name } of entries) {
-    if (cell.isMeasured) {
-      item.frame = item.frame ? uniteFrames(item.frame, cell.frame) : cell.frame;
-    }
-    if (name && name.item !== nameItem) {
-      item.ingredients = uniteIngredients(item.ingredients, name.item.ingredients);
-    }
-  }
-  return item;
-}
-
-function uniteIngredients(first: IngredientList, second: IngredientList): IngredientList {
-  const usual = new Set([...first.usual, ...second.usual]);
-  const optional = new Set([...first.optional, ...second.optional]);
-  return { usual: [...usual], optional: [...optional].filter(ingredient => !usual.has(ingredient)) };
+  return { cell, name: isPriceOnly ? null : name, owner: null, parts: [], nearbyIngredients: [] };
 }

@@ -4,7 +4,7 @@ import type { Frame } from './recognizedPage';
 /**
  * - `exact`: one dictionary dish, portion and marketing words aside.
  * - `approximate`: the same, after correcting one misread character.
- * - `partial`: some of the name is in the dictionary.
+ * - `partial`: some of the name is in the dictionary, or it is a dish whose note or description may change the recipe.
  * - `none`: none of it is.
  */
 export type MatchType = 'exact' | 'approximate' | 'partial' | 'none';
@@ -49,10 +49,10 @@ export interface MenuItem {
   sourceText: string;
   /** Equal for the same name in any script, width or spacing. */
   normalizedName: string;
-  /** Empty when no word is in the dictionary. */
+  /** Empty when the name has unknown characters and no known food. */
   en: string;
   matchType: MatchType;
-  /** Set for exact and approximate matches only. */
+  /** Set when the name is one dictionary dish. */
   dish: Dish | null;
   words: MenuWord[];
   /** The characters that nothing explains. */

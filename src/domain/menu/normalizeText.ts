@@ -1,7 +1,8 @@
+const LAST_LATIN_CHARACTER = '\u024f';
 const FIRST_CJK_CHARACTER = '\u2e80';
 
 /**
- * Folds width, case and traditional forms. The result has the same length as `text`, so an index into one is valid
+ * Folds width, case, accents and traditional forms. The result has the same length as `text`, so an index into one is valid
  * in the other.
  */
 export function normalizeText(
@@ -18,6 +19,9 @@ export function normalizeText(
 }
 
 function foldCharacter(character: string): string {
+  if (character <= LAST_LATIN_CHARACTER) {
+    return character.normalize('NFD').charAt(0).toLowerCase();
+  }
   // Lower code points are left as they are, so that the numbering ② does not become the price 2.
   const foldedCharacter = (character < FIRST_CJK_CHARACTER ? character : character.normalize('NFKC')).toLowerCase();
   return foldedCharacter.length === character.length ? foldedCharacter : character;

@@ -1,6 +1,7 @@
 import { analyzeMenuPage } from '../menu/analyzeMenuPage';
 import type { MenuIndex } from '../menu/buildMenuIndex';
 import type { MenuItem } from '../menu/menuItem';
+import { uniteIngredients } from '../menu/uniteIngredients';
 import type { MenuScanPage } from './menuScan';
 
 export interface AnalyzedPage extends MenuScanPage {
@@ -44,9 +45,6 @@ function mergeItems(first: MenuItem, repeat: MenuItem): MenuItem {
   return {
     ...(first.matchType === 'exact' && repeat.matchType !== 'exact' ? repeat : first),
     prices: [...pricesByJson.values()],
-    ingredients: {
-      usual: [...new Set([...first.ingredients.usual, ...repeat.ingredients.usual])],
-      optional: [...new Set([...first.ingredients.optional, ...repeat.ingredients.optional])],
-    },
+    ingredients: uniteIngredients(first.ingredients, repeat.ingredients),
   };
 }

@@ -5,16 +5,15 @@ import {
   hasPrice,
   hasSmallerFont,
   isItemName,
+  isNote,
   isProse,
-  MAX_ITEM_HEIGHT,
+  isWithinItem,
+  MAX_LINE_GAP,
   type Entry,
 } from './entry';
 import { findEntriesAbove } from './findEntriesAbove';
 
-// In font sizes of the line above.
-const MAX_LINE_GAP = 1;
-
-/** Gives a name the description or translation that is printed under it in a smaller font. */
+/** Gives a name the note under it, or the description or translation that is printed there in a smaller font. */
 export function attachDescriptions(entries: Entry[]): void {
   const isDescription = (entry: Entry) => entry.name !== null && entry.owner === null && isProse(entry);
   findEntriesAbove(entries, isDescription).forEach(([entryAbove], description) => {
@@ -31,14 +30,20 @@ export function attachDescriptions(entries: Entry[]): void {
 }
 
 function canDescribe(description: Entry, owner: Entry): boolean {
-  const isDishName =
-    isItemName(owner) && !isProse(owner) && !owner.name.segments.some(({ kind }) => kind === 'heading');
+  const isDishName = isItemName(owner) && !isProse(owner) && !hasHeading(owner);
+  // 温馨提示：菜品均使用花生油 is about the whole menu.
+  const isNotice = hasHeading(description) && isItemName(description);
   // A bilingual menu may print the price beside the English. Any other line with a price is an item.
   const isSeparateItem = hasPrice(description) && (hasPrice(owner) || countIdeographs(description.cell.text) > 0);
   return (
     isDishName &&
+    !isNotice &&
     !isSeparateItem &&
-    hasSmallerFont(description, owner) &&
-    getVerticalGap(owner, description) <= MAX_ITEM_HEIGHT
+    (hasSmallerFont(description, owner) || isNote(description)) &&
+    isWithinItem(description, owner)
   );
+}
+
+function hasHeading({ name }: Entry): boolean {
+  return name?.segments.some(({ kind }) => kind === 'heading') ?? false;
 }

@@ -1,13 +1,4 @@
-import {
-  attachEntry,
-  getVerticalGap,
-  hasPrice,
-  hasSmallerFont,
-  isItemName,
-  isProse,
-  MAX_ITEM_HEIGHT,
-  type Entry,
-} from './entry';
+import { attachEntry, hasPrice, isItemName, mayDescribe, isWithinItem, type Entry } from './entry';
 import { findEntriesAbove } from './findEntriesAbove';
 
 /**
@@ -23,7 +14,7 @@ export function attachPricesBelow(
       const previousPriceIndex = entriesAbove.findIndex(hasPrice);
       const card = entriesAbove
         .slice(0, previousPriceIndex < 0 ? undefined : previousPriceIndex)
-        .filter(entry => isItemName(entry) && getVerticalGap(entry, price) <= MAX_ITEM_HEIGHT);
+        .filter(entry => isItemName(entry) && isWithinItem(price, entry));
       const nameIndex = card.findIndex((entry, index) => !describesEntry(entry, card[index + 1]));
       const owner = card[nameIndex];
       if (owner && canAttach(price, owner)) {
@@ -34,6 +25,5 @@ export function attachPricesBelow(
 }
 
 function describesEntry(entry: Entry, entryAbove: Entry | undefined): boolean {
-  // A dictionary dish is never taken for the description of a heading.
-  return entryAbove !== undefined && !entry.name?.item.dish && (hasSmallerFont(entry, entryAbove) || isProse(entry));
+  return entryAbove !== undefined && mayDescribe(entry, entryAbove);
 }

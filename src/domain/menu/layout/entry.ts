@@ -1,4 +1,5 @@
 import { countIdeographs } from '../countIdeographs';
+import type { Ingredient } from '../dictionary';
 import { isMenuItem } from '../isMenuItem';
 import type { NameAnalysis } from '../name/analyzeName';
 import type { Cell } from './splitLine';
@@ -13,11 +14,19 @@ export interface Entry {
   owner: Entry | null;
   /** The entries whose `owner` this is. */
   parts: Entry[];
+  /** From neighbouring lines that may be part of the same item. */
+  nearbyIngredients: Ingredient[];
 }
 
-/** How far under a name its description and price can be, in font sizes of the name. */
-export const MAX_ITEM_HEIGHT = 6;
+export type NameEntry = Entry & { name: NameAnalysis };
+
+/** The widest gap between two lines of one item, in font sizes of the upper line. */
+export const MAX_LINE_GAP = 1;
+// In font sizes of the name.
+const MAX_ITEM_HEIGHT = 6;
+const MIN_PART_SIZE_RATIO = 0.3;
 const MAX_SMALLER_SIZE_RATIO = 0.88;
+const BRACKETED_TEXT = /^\([^()]*\)$/;
 const SENTENCE = /^\(|^[^(]*[,、:;。!]|[\u3400-\u9fff]{13}/;
 
 export function attachEntry(part: Entry, owner: Entry): void {
@@ -25,17 +34,40 @@ export function attachEntry(part: Entry, owner: Entry): void {
   owner.parts.push(part);
 }
 
+export function listWithParts(entry: Entry): Entry[] {
+  return [entry].concat(entry.parts.flatMap(listWithParts));
+}
+
 export function hasPrice({ cell, parts }: Entry): boolean {
   return cell.prices.length > 0 || parts.some(hasPrice);
 }
 
-export function isItemName(entry: Entry): entry is Entry & { name: NameAnalysis } {
+export function isItemName(entry: Entry): entry is NameEntry {
   return entry.name !== null && entry.owner === null && isMenuItem(entry.name, hasPrice(entry));
 }
 
-/** True for a sentence, a list or a translation. */
-export function isProse({ cell }: Entry): boolean {
-  return SENTENCE.test(cell.text) || countIdeographs(cell.text) === 0;
+/** True for a note, a sentence, a list or a translation. */
+export function isProse(entry: Entry): boolean {
+  const { cell, name } = entry;
+  return isNote(entry) || (!name?.item.dish && (SENTENCE.test(cell.text) || countIdeographs(cell.text) === 0));
+}
+
+/** True for text that only makes sense after a name: （微辣）, 含花生, 配料：芝麻. */
+export function isNote({ cell, name }: Entry): boolean {
+  return name?.segments[0]?.kind === 'connector' || BRACKETED_TEXT.test(cell.text);
+}
+
+/** A dictionary dish is never taken for the description of a heading. */
+export function mayDescribe(entry: Entry, entryAbove: Entry): boolean {
+  return isProse(entry) || (!entry.name?.item.dish && hasSmallerFont(entry, entryAbove));
+}
+
+/** False when `part` is too far under `owner`, or so much smaller that `owner` is the title of the page. */
+export function isWithinItem(part: Entry, owner: Entry): boolean {
+  return (
+    getVerticalGap(owner, part) <= MAX_ITEM_HEIGHT &&
+    part.cell.frame.height >= getFontSize(owner.cell.frame) * MIN_PART_SIZE_RATIO
+  );
 }
 
 export function hasSmallerFont(entry: Entry, other: Entry): boolean {

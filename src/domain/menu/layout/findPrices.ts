@@ -19,6 +19,8 @@ const MAX_UNMARKED_AMOUNT = 1899;
 const WORD_CHARACTER = /[a-z\u3400-\u9fff]/;
 const LIST_MARKER_AHEAD = /^[.、)] ?[\u3400-\u9fff]/;
 const NUMBER_AHEAD = /^[:¥]*\d/;
+// Recognisers can read one currency sign twice, first as a digit: 3$42.
+const DOUBLED_SIGN = /^\d[$¥]\d/;
 const LONE_LETTER_AHEAD = /^[a-z][^a-z]/;
 const LONE_LETTER_BEHIND = /(?:^|[^a-z])[a-z]$/;
 
@@ -45,7 +47,7 @@ function readSpan(text: string, start: number, end: number, minStart: number, me
       ? null
       : { start, end: suffix.end, prices: [{ kind: 'market' }] };
   }
-  if (prefix.isCount) {
+  if (prefix.isCount || DOUBLED_SIGN.test(text.slice(start, start + 3))) {
     return { start: prefix.start, end: suffix.end, prices: [] };
   }
   const amounts = text.slice(start, end).replace(THOUSANDS_SEPARATOR, '').replace(',', '.').split(AMOUNT_SEPARATOR);

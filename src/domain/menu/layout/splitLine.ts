@@ -1,4 +1,5 @@
 import type { MenuIndex } from '../buildMenuIndex';
+import { LETTER_PATTERN } from '../letterPattern';
 import type { MenuPrice } from '../menuItem';
 import type { Frame } from '../recognizedPage';
 import { findNameStarts } from './findNameStarts';
@@ -16,12 +17,13 @@ interface CellSpan extends PriceSpan {
   nameEnd: number;
 }
 
-// Latin, other alphabets, kana, ideographs and Hangul.
-const LETTER = /[a-z\u00df-\u1fff\u3041-\u30fa\u3400-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/;
-// Numbering, bullets and leader dots. Recognisers read a leader line as a run of 一.
-const LEADING_DECORATION =
-  /^(?:\d{1,3}[\s.,、)](?!\d)|一{2,}|[^\da-z([【\u00df-\u1fff\u3041-\u30fa\u3400-\ud7a3\ud840-\ud8bf])*/;
-const NAME = new RegExp(`^[^]*(?:[\\d)\\]】%°]|(?!一)(?:${LETTER.source})(?:一(?!一))?)`);
+const NUMBERING = /\d{1,3}[\s.,、)](?!\d)|[一二三四五六七八九十]{1,3}、/;
+// Recognisers read a leader line as a run of 一, and may miss the digits of the previous price.
+const MISREAD_LEADER = /一{2,}|元\/[\u3400-\u9fff](?= |$)/;
+const SYMBOL = new RegExp(`(?!${LETTER_PATTERN.source})[^\\d([【]`);
+const LEADING_DECORATION = new RegExp(`^(?:${NUMBERING.source}|${MISREAD_LEADER.source}|${SYMBOL.source})*`);
+// Text up to its last digit, closing bracket or letter, where a run of 一 is a leader line.
+const NAME = new RegExp(`^[^]*(?:[\\d)\\]】%°]|(?!一)${LETTER_PATTERN.source}(?:一(?!一))?)`);
 
 export function splitLine(line: TextBox, menuIndex: MenuIndex): Cell[] {
   const { text, sourceText, isMeasured } = line;
@@ -66,7 +68,9 @@ function findNames(text: string, start: number, end: number, menuIndex: MenuInde
 function trimName(text: string, minStart: number, maxEnd: number): CellSpan | null {
   const start = minStart + (LEADING_DECORATION.exec(text.slice(minStart, maxEnd))?.[0].length ?? 0);
   const name = NAME.exec(text.slice(start, maxEnd))?.[0] ?? '';
-  return LETTER.test(name) ? { start, nameEnd: start + name.length, end: start + name.length, prices: [] } : null;
+  return LETTER_PATTERN.test(name)
+    ? { start, nameEnd: start + name.length, end: start + name.length, prices: [] }
+    : null;
 }
 
 /** `start` and `end` are fractions of the frame's length in the direction of the text. */

@@ -14,6 +14,9 @@ describe('exact matches', () => {
     ['a quantity', '宫保鸡丁1份'],
     ['a code', 'A12 宫保鸡丁'],
     ['a translation', '宫保鸡丁 Kung Pao Chicken'],
+    ['pinyin', '宫保鸡丁 gōng bǎo jī dīng'],
+    ['a badge', '宫保鸡丁 NEW'],
+    ['Chinese numbering', '一、宫保鸡丁'],
   ])('matches a dish with %s', (_case, text) => {
     expect(analyzeItem(text)).toMatchObject({ matchType: 'exact', dish: { zh: '宫保鸡丁' } });
   });
@@ -24,8 +27,15 @@ describe('exact matches', () => {
     ['a generic name and a house recipe', '秘制豆腐'],
     ['a Latin name', 'Snickers奶茶'],
     ['an unnamed side dish', '宫保鸡丁+小吃'],
+    ['English that adds to it', '米饭 Rice with special topping'],
+    ['unrelated Latin words', '米饭 sauce maison'],
+    ['an allergen code', '米饭 (N)'],
   ])('does not match a dish with %s', (_case, text) => {
     expect(analyzeItem(text)).toMatchObject({ matchType: 'partial', dish: null });
+  });
+
+  it.each(['凤爪', '大丰收', '草鱼', '龙虾', '烧肉', '刺身'])('does not match %s, which has no single recipe', text => {
+    expect(analyzeItem(text)).toMatchObject({ matchType: 'partial', unknownText: '' });
   });
 
   it('gives every name and alias the ingredients that its dish has in the dictionary', () => {
@@ -74,6 +84,9 @@ describe('warnings', () => {
     ['a part of a set meal', '米饭+腰果', 'tree_nut'],
     ['a word in brackets', '米饭（配虾仁）', 'shellfish'],
     ['the English beside a dish', '米饭 Rice with cashews', 'tree_nut'],
+    ['an emoji', '米饭🥜', 'peanut'],
+    ['pinyin', 'huā shēng mǐ', 'peanut'],
+    ['a sweet whose name hides it', '贡糖', 'peanut'],
     ['English with no spaces', 'PEANUTNOODLES', 'peanut'],
     ['a vegetarian version of a dish with peanuts', '素宫保鸡丁', 'peanut'],
   ])('reports "contains" for %s', (_case, text, allergenId) => {
@@ -83,6 +96,7 @@ describe('warnings', () => {
   it.each([
     ['a style word', '凉拌丯乁', 'peanut'],
     ['a word that straddles two others', '蛋花生菜', 'peanut'],
+    ['a misreading that is another food', '花牛米', 'peanut'],
     ['a word hidden by a misleading one', '鱼香菜心', 'fish'],
     ['meat that a vegetarian version replaces', '素回锅肉', 'pork'],
     ['pork that another meat replaces', '鹅肉馄饨', 'pork'],

@@ -9,7 +9,7 @@ import { correctPhrase } from './correctPhrase';
 import { decomposeDishes } from './decomposeDishes';
 import { joinPhrases } from './joinPhrases';
 import { readPhrase, type Reading } from './readPhrase';
-import { affectsRecipe, isLatin, type Segment } from './segment';
+import { affectsRecipe, isFood, isLatin, type Segment } from './segment';
 import { selectNameSegments } from './selectNameSegments';
 import { splitPhrases } from './splitPhrases';
 import { translateSegment } from './translateSegment';
@@ -72,6 +72,10 @@ function findOnlyDish(segments: Segment[], { termsByName }: MenuIndex): Dish | n
 function translateName(sourceText: string, phrases: Phrase[], segments: Segment[], menuIndex: MenuIndex): string {
   if (segments.some(isLatin) && segments.filter(affectsRecipe).every(isLatin)) {
     return sourceText;
+  }
+  // With no food, the known words of a misread name only mislead: 页地 is not "Earth".
+  if (!segments.some(isFood) && segments.some(({ kind }) => kind === 'unknown')) {
+    return '';
   }
   const nameWords = new Set(segments.map(({ zh }) => zh));
   const isInName = (segment: Segment) =>

@@ -17,8 +17,7 @@ export function collectIngredients(readings: readonly Reading[], menuIndex: Menu
   for (const reading of readings) {
     reading.segments.forEach((segment, index) => {
       const entry = segment.term ?? segment.dish;
-      // In an address, a place suggests no cooking style.
-      if (!entry || (segment.kind === 'place' && isNotice)) {
+      if (!entry || (isNotice && isLabel(segment, reading.segments[index + 1]))) {
         return;
       }
       const replacedTags = getReplacedTags(reading.segments[index - 1], segment, menuIndex);
@@ -45,6 +44,11 @@ export function collectIngredients(readings: readonly Reading[], menuIndex: Menu
       menuIndex,
     ),
   };
+}
+
+/** A place in an address, or a method in the title of a section (铁板类), says nothing of any one dish. */
+function isLabel({ kind }: Segment, next: Segment | undefined): boolean {
+  return kind === 'place' || ((kind === 'method' || kind === 'base') && next?.kind === 'heading');
 }
 
 /** The tags of the ingredients of `segment` that the word before it replaces. */

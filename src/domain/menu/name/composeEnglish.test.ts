@@ -13,6 +13,8 @@ it.each([
     '米饭+宫保鸡丁+回锅肉',
     'Steamed rice + Kung Pao chicken + twice-cooked pork',
   ],
+  ['supplies a noun when no food is named', '农家小炒', 'Farmhouse stir-fried dish'],
+  ['gives no name to unknown characters beside no food', '丯地', ''],
   ['converts a weight to grams', '核桃鹅肉（2斤）', 'Goose with walnuts (1000 g)'],
   ['leaves an English line as it is', 'Peanut noodles', 'Peanut noodles'],
 ])('%s', (_rule, text, en) => {

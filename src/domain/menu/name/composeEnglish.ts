@@ -47,6 +47,10 @@ export function composeEnglish(segments: readonly Segment[], menuIndex: MenuInde
       addWord(clause, segment, en, segments[index - 1]);
     }
   });
+  // 农家小炒 names no food, but its adjectives need a noun.
+  if (!hasFood && segments.length > 1 && segments.at(-1)?.kind === 'method') {
+    clause.nouns.push({ kind: 'form', en: 'dish' });
+  }
   return joinWords(clauses.map(formatClause)).replace(REPEATED_WORD, '');
 }
 

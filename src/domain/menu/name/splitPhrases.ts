@@ -1,3 +1,5 @@
+import { LETTER_PATTERN } from '../letterPattern';
+
 /** A part of a name between punctuation, with no letter spacing or decoration. */
 export interface PhraseText {
   /** The punctuation between the previous phrase and this one. */
@@ -9,8 +11,9 @@ const ONLY_IDEOGRAPHS = /^[\u3400-\u9fff]+$/;
 // A slash between digits is a fraction.
 const PHRASE = /([+&/,、;:。!()[\]【】]*)((?:\d\/\d|[^+&/,、;:。!()[\]【】])*)/g;
 // Keeps the space between English words, but not that between the letters of "p e a n u t".
-const CONTENT =
-  /[a-z]{2} (?= *[a-z])|\d+(?:[.\-~/]\d+)*[°%]?|[a-z\u00df-\u00f6\u00f8-\u1fff\u3041-\u30fa\u3400-\ud7a3]|[\ud840-\ud8bf][\udc00-\udfff]/g;
+const ENGLISH_WORD_END = /[a-z]{2} (?= *[a-z])/;
+const NUMBER = /\d+(?:[.\-~/]\d+)*[°%]?/;
+const CONTENT = new RegExp(`${ENGLISH_WORD_END.source}|${NUMBER.source}|${LETTER_PATTERN.source}`, 'g');
 
 export function splitPhrases(normalizedName: string): PhraseText[] {
   if (ONLY_IDEOGRAPHS.test(normalizedName)) {
