@@ -1,6 +1,7 @@
 import { countIdeographs } from '../countIdeographs';
 import {
   attachEntry,
+  endsLikeDishName,
   getVerticalGap,
   hasPrice,
   hasSmallerFont,
@@ -39,7 +40,7 @@ function canDescribe(description: Entry, owner: Entry): boolean {
     isDishName &&
     !isNotice &&
     !isSeparateItem &&
-    (hasSmallerFont(description, owner) || isNote(description)) &&
+    (hasSmallerFont(description, owner) || (isNote(description) && !endsLikeDishName(description))) &&
     isWithinItem(description, owner)
   );
 }

@@ -57,6 +57,12 @@ export function isNote({ cell, name }: Entry): boolean {
   return name?.segments[0]?.kind === 'connector' || BRACKETED_TEXT.test(cell.text);
 }
 
+/** True for text that ends in a word such as 盖饭 or 汤. It may be a dish whose start is misread, so it stays an item. */
+export function endsLikeDishName({ name }: Entry): boolean {
+  const kind = name?.segments.at(-1)?.kind;
+  return kind === 'base' || kind === 'form';
+}
+
 /** A dictionary dish is never taken for the description of a heading. */
 export function mayDescribe(entry: Entry, entryAbove: Entry): boolean {
   return isProse(entry) || (!entry.name?.item.dish && hasSmallerFont(entry, entryAbove));

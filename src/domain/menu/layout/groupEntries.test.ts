@@ -33,6 +33,13 @@ describe('notes', () => {
     expect(listPeanutLevels('米饭 2元', '加花生 1元')).toEqual([undefined, 'contains']);
   });
 
+  it.each([
+    ['the next line', ['米饭 2元', '和芹菜鹅肉盖饭']],
+    ['the same line', ['米饭 2元 和芹菜鹅肉盖饭']],
+  ])('keeps a name on %s whose misread start is a connector', (_case, lines) => {
+    expect(summarizeItems(analyzeLines(...lines))).toEqual(['米饭 2', '和芹菜鹅肉盖饭']);
+  });
+
   it('keeps a notice about the whole menu as an item', () => {
     const page = analyzeLines(buildLine('米饭 2元', 0, 0), buildLine('（所有菜品均使用花生油）', 0, 48, 20));
 
