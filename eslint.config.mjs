@@ -88,7 +88,7 @@ export default defineConfig(
         ...['crypto', 'Temporal'].map(name => ({ name, message: hermesMessage })),
         ...['URL', 'URLSearchParams'].map(name => ({
           name,
-          message: "React Native's version misparses hosts. Import it from react-native-url-polyfill.",
+          message: "React Native's version misparses hosts. Import it from whatwg-url-minimum.",
         })),
       ],
       'no-restricted-properties': [

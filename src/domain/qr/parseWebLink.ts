@@ -1,7 +1,4 @@
-// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- ambient declarations cannot be imported
-/// <reference path="./punycode.d.ts" />
-import { toASCII } from 'punycode/punycode.js';
-import { URL } from 'react-native-url-polyfill';
+import { URL } from 'whatwg-url-minimum';
 
 export interface WebLink {
   /** Lower-case ASCII with no trailing dot. */
@@ -19,16 +16,10 @@ export function parseWebLink(text: string): WebLink | null {
   if (url === null || url.hostname.length > MAX_DNS_NAME_LENGTH) {
     return null;
   }
-  // The polyfill omits IDNA, so the host is mapped here as a browser maps it.
-  const host = toASCII(url.hostname.normalize('NFKC').toLowerCase()).replace(/\.$/, '');
-  url.hostname = host;
-  // The setter ignores or truncates an invalid host. The host shown must be the host opened.
-  if (url.hostname !== host) {
-    return null;
-  }
+  url.hostname = url.hostname.replace(/\.$/, '');
   url.username = '';
   url.password = '';
-  return { host, path: url.pathname, url: url.href, isSecure: url.protocol === 'https:' };
+  return { host: url.hostname, path: url.pathname, url: url.href, isSecure: url.protocol === 'https:' };
 }
 
 export function isInDomain(host: string, domain: string): boolean {

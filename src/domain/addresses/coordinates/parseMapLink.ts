@@ -1,5 +1,5 @@
 import gcoord from 'gcoord';
-import { URL } from 'react-native-url-polyfill';
+import { URL } from 'whatwg-url-minimum';
 import type { Coordinates, LatLng } from '../address';
 import { parseLatLng } from './parseLatLng';
 
