@@ -2,6 +2,7 @@ import { createFakeBackend } from '../../test/support/createFakeBackend';
 import { createTestServices } from '../../test/support/createTestServices';
 import { seedEveryTable } from '../../test/support/seedEveryTable';
 import { startTestApp } from '../../test/support/startTestApp';
+import { startApp } from './startApp';
 
 it('reads no dish rows when the content is installed', async () => {
   const { services } = await startTestApp();
@@ -46,4 +47,33 @@ it('writes the widget snapshot when the checklist changes', async () => {
     completionPercent: 4,
     nextTaskTitle: 'Check your passport’s expiry date',
   });
+});
+
+it('keeps downloaded content when the app stops during a dictionary load', async () => {
+  const services = createTestServices({ backend: createFakeBackend() });
+  const { stores, stopApp } = await startApp(services);
+  services.backend.publishPack();
+  await stores.contentUpdateStore.checkForUpdate();
+  const downloadedVersion = stores.contentStore.version;
+  const releaseStatements = services.disk.holdStatements();
+  const loadPromise = stores.contentStore.loadDictionary();
+
+  await stopApp();
+  releaseStatements();
+  await loadPromise;
+
+  expect((await startTestApp(services)).contentStore.version).toBe(downloadedVersion);
+});
+
+it('does not install a pack whose download ends after the app has stopped', async () => {
+  const services = createTestServices({ backend: createFakeBackend() });
+  const { stores, stopApp } = await startApp(services);
+  const bundledVersion = stores.contentStore.version;
+  const { downloadPack } = services.backend.contentPackProvider;
+  services.backend.publishPack();
+  downloadPack.mockImplementationOnce(() => stopApp().then(downloadPack));
+
+  await stores.contentUpdateStore.checkForUpdate();
+
+  expect((await startTestApp(services)).contentStore.version).toBe(bundledVersion);
 });

@@ -16,9 +16,15 @@ export interface RunningApp {
 
 export async function startApp(services: Services): Promise<RunningApp> {
   const database: UserDatabase = createDatabase(await services.openDatabase('user.db'));
-  const contentRepository = new ContentRepository(services);
+  let isStopped = false;
+  // A load or download that outlives this run must not reopen or delete the file that the next run uses.
+  const contentRepository = new ContentRepository({
+    openDatabase: fileName => (isStopped ? rejectAccess(fileName) : services.openDatabase(fileName)),
+    deleteDatabase: fileName => (isStopped ? rejectAccess(fileName) : services.deleteDatabase(fileName)),
+  });
 
   async function closeDatabases() {
+    isStopped = true;
     await Promise.all([database.destroy(), contentRepository.closeDatabase()]);
   }
 
@@ -38,4 +44,8 @@ export async function startApp(services: Services): Promise<RunningApp> {
     await closeDatabases();
     throw error;
   }
+}
+
+function rejectAccess(fileName: string): Promise<never> {
+  return Promise.reject(new Error(`${fileName} was accessed after the app stopped.`));
 }
