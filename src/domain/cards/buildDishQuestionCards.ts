@@ -7,6 +7,7 @@ import type { AllergyCardOptions } from './allergyCardOptions';
 import type { BilingualText } from './bilingualText';
 import type { CardContent } from './cardContent';
 import { describeRestrictions } from './describeRestrictions';
+import { getPrintedName } from './getPrintedName';
 import { joinFoodNames } from './joinFoodNames';
 import { listAllergenHighlights } from './listAllergenHighlights';
 import { listRestrictionWordings } from './listRestrictionWordings';
@@ -78,9 +79,4 @@ function getItemNoun({ dish }: MenuItem): BilingualText {
   return dish && DRINK_COURSES.includes(dish.course)
     ? { zh: '这款饮品', en: 'this drink' }
     : { zh: '这道菜', en: 'this dish' };
-}
-
-/** The `sourceText` of an approximate match has a misread character, which the server would not find on the menu. */
-function getPrintedName({ matchType, dish, sourceText }: MenuItem): string {
-  return matchType === 'approximate' && dish ? dish.zh : sourceText;
 }
