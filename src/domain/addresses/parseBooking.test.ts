@@ -49,6 +49,12 @@ it.each([
     `你好，我们公司在${addressZh}5楼，到了打13912345678`,
     { addressZh: `${addressZh}5楼`, phone: '13912345678' },
   ],
+  [
+    'a hotel chain’s text message, whose sender is not the hotel',
+    `【华住会】您已成功预订汉庭上海外滩店，3月14日入住。酒店地址：${addressZh}`,
+    { nameZh: '汉庭上海外滩店', addressZh, type },
+  ],
+  ['a delivery address in two fields', '所在地区：上海市黄浦区\n详细地址：荷花路88号', { addressZh }],
   ['a rural address', '阳朔县白沙镇荷花村', { addressZh: '阳朔县白沙镇荷花村' }],
   ['one unlabelled line', `${nameZh} ${addressZh} ${phone}`, { nameZh, addressZh, phone, type }],
   ['lines that start with emoji', `🏨 ${nameZh}\n📍 ${addressZh}\n☎️ ${phone}`, { nameZh, addressZh, phone, type }],

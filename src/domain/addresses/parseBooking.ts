@@ -1,4 +1,4 @@
-import { normalizePastedText } from '../phone/normalizePastedText';
+import { normalizePastedText } from '../text/normalizePastedText';
 import { toCoordinatesFormValues, type AddressFormValues } from './addressForm';
 import { findAddress } from './booking/findAddress';
 import { findCoordinates } from './booking/findCoordinates';

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { normalizePastedText } from '../text/normalizePastedText';
 
 /** Amounts are plain decimal strings, such as "1234.5". `candidates` is in descending order. */
 export type ParsedAmount =
@@ -46,15 +47,14 @@ export function parseAmount(text: string): ParsedAmount {
 
 /** Converts the digits and separators of Chinese, Arabic and Persian keyboards to ASCII. */
 function normalizeDigits(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizePastedText(text)
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
     .replace(/[。\u066b]/g, '.');
 }
 
 /** A currency between digits stays as "¤", so that the two prices of "¥38 ¥120" never merge into one number. */
 function trimCurrency(text: string): string {
-  const markedText = CURRENCY_PATTERNS.reduce((result, pattern) => result.replace(pattern, '¤'), text.trim());
+  const markedText = CURRENCY_PATTERNS.reduce((result, pattern) => result.replace(pattern, '¤'), text);
   return markedText.replace(/^[¤\s]+|[¤\s]+$/g, '');
 }
 

@@ -21,6 +21,9 @@ const CONTEXT_LENGTH = 24;
 
 const DIGIT_GROUPS = /(?:\+ ?)?(?:\(\+?\d{1,5}(?:[ -]\d{1,4})?\)(?=[ .-]{0,3}\(?\d)|\d+)/g;
 const GROUP_SEPARATOR = /^(?: ?-{0,2} ?|\.)$/;
+// A slash usually separates two numbers, but in 089/62424245 it follows an area code.
+const AREA_CODE = /^(?:(?:\+ ?|00)\d{1,3}[ .-]?(?:\(0\) ?)?|0)[1-9]\d{0,4}$/;
+const SLASH_AND_SUBSCRIBER = /^ ?[/~] ?[1-9](?:[ .-]?\d){4}/;
 const SHORT_CODE = /^(?:11[0249]|12[02]|999|911|000|1[02]\d{3}|9[56]\d{3,4})$/;
 const DATE_OR_HOURS =
   /^(?:(?:19|20)\d\d[.-]\d\d?[.-]\d\d?|\d\d?[.-]\d\d?[.-](?:19|20)\d\d|\d\d?\.\d\d ?- ?\d\d?\.\d\d)$/;
@@ -58,14 +61,18 @@ export function findPhoneNumbers(text: string): PhoneMatch[] {
   return matches;
 }
 
-/** A run is a sequence of digit groups that only spaces, hyphens or dots separate. It can hold several numbers. */
+/** A run is a sequence of digit groups with only a number's own punctuation between. It can hold several numbers. */
 function listDigitRuns(text: string): Span[][] {
   const runs: Span[][] = [];
   let previousEnd = 0;
   for (const match of text.matchAll(DIGIT_GROUPS)) {
     const group = { start: match.index, end: match.index + match[0].length };
     const run = runs.at(-1);
-    if (run !== undefined && !match[0].includes('+') && GROUP_SEPARATOR.test(text.slice(previousEnd, group.start))) {
+    const isContinuation =
+      GROUP_SEPARATOR.test(text.slice(previousEnd, group.start)) ||
+      (SLASH_AND_SUBSCRIBER.test(getFollowingText(text, previousEnd)) &&
+        AREA_CODE.test(text.slice(run?.[0]?.start, previousEnd)));
+    if (run !== undefined && !match[0].includes('+') && isContinuation) {
       run.push(group);
     } else {
       runs.push([group]);
@@ -129,7 +136,7 @@ function hasKnownFormat(phone: string): boolean {
 function matchOtherFormat(text: string, span: Span, isOnlyRun: boolean): PhoneMatch | null {
   const match = createMatch(text, span);
   const digitCount = countDigits(match.phone);
-  const minDigitCount = isOnlyRun ? 3 : MIN_SUBSCRIBER_DIGITS;
+  const minDigitCount = isOnlyRun && !match.phone.startsWith('+') ? 3 : MIN_SUBSCRIBER_DIGITS;
   const isPhone =
     digitCount >= minDigitCount &&
     digitCount <= MAX_PHONE_DIGITS &&
@@ -140,20 +147,22 @@ function matchOtherFormat(text: string, span: Span, isOnlyRun: boolean): PhoneMa
 
 function createMatch(text: string, { start, end }: Span): PhoneMatch {
   const phone = toStoredPhone(text.slice(start, end));
-  const suffix = text.slice(end, end + CONTEXT_LENGTH);
+  const suffix = getFollowingText(text, end);
   const extensionMatch =
     NAMED_EXTENSION.exec(suffix) ?? (SHORT_CODE.test(phone) ? null : HYPHEN_EXTENSION.exec(suffix));
   return { phone, extension: extensionMatch?.[1] ?? null, start, end: end + (extensionMatch?.[0].length ?? 0) };
 }
 
 function isPartOfOtherText(text: string, { start, end }: Span): boolean {
-  return (
-    NON_PHONE_PREFIX.test(getPrecedingText(text, start)) || NON_PHONE_SUFFIX.test(text.slice(end, end + CONTEXT_LENGTH))
-  );
+  return NON_PHONE_PREFIX.test(getPrecedingText(text, start)) || NON_PHONE_SUFFIX.test(getFollowingText(text, end));
 }
 
 function getPrecedingText(text: string, index: number): string {
   return text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+}
+
+function getFollowingText(text: string, index: number): string {
+  return text.slice(index, index + CONTEXT_LENGTH);
 }
 
 export function countDigits(text: string): number {

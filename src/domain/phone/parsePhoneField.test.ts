@@ -15,6 +15,13 @@ it.each([
   expect(parsePhoneField(text).map(entry => entry.fieldText)).toEqual(['021-63218888, Desk', '13912345678, Mr Li']);
 });
 
+it.each(['Tel: 021-63218888 Fax: 021-63219999', 'Tel 021-63218888 Fax 021-63219999'])(
+  'labels only the fax number in %s',
+  text => {
+    expect(parsePhoneField(text).map(entry => entry.remark)).toEqual(['', 'Fax']);
+  },
+);
+
 it('reads the field text of a choice as that same choice', () => {
   const entries = fc.stringMatching(/^(?:021-6\d{7}|139\d{8}|6\d{7})(?:转\d{1,4})?(?: desk| 前台)?$/);
   fc.assert(

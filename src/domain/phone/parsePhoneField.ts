@@ -1,8 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { normalizePastedText } from '../text/normalizePastedText';
+import { trimPunctuation } from '../text/trimPunctuation';
 import { countDigits, findPhoneNumbers, type PhoneMatch } from './findPhoneNumbers';
-import { normalizePastedText } from './normalizePastedText';
 import { isLocalNumber, parseMainlandNumber } from './parseMainlandNumber';
-import { trimPunctuation } from './trimPunctuation';
 
 export interface PhoneEntry {
   /** The stored form: digits, +, space and -. */
@@ -14,7 +14,8 @@ export interface PhoneEntry {
   fieldText: string;
 }
 
-const ENTRY_SEPARATOR = /[,;/|、\n]|或者?|\bor\b/;
+// The lookahead divides "021-63218888 Fax: 021-63219999" before the label, and keeps the label.
+const ENTRY_SEPARATOR = /[,;/|、\n]|或者?|\bor\b|(?=(?:\b(?:f|fax|m|mobile)|[传傳]真|手[机機])[ .:]{0,3}$)/i;
 const PHONE_LABEL = /^(?:t|tel|telephone|ph|phone(?: number)?|(?:联系)?电话|電話)$/i;
 
 export function parsePhoneField(fieldText: string): PhoneEntry[] {

@@ -1,6 +1,6 @@
 import { createTextSchema } from '../text/createTextSchema';
+import { normalizePastedText } from '../text/normalizePastedText';
 import { countDigits, MAX_PHONE_DIGITS } from './findPhoneNumbers';
-import { normalizePastedText } from './normalizePastedText';
 import { parsePhoneField } from './parsePhoneField';
 
 /** Accepts empty text or exactly one number, and keeps it as typed. `toStoredPhoneAndNotes` gives what to store. */

@@ -1,15 +1,19 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { parseMainlandNumber } from './parseMainlandNumber';
 
+// North American and Australian sites print their own exit code, which does not work from China.
+const FOREIGN_EXIT_CODE = /^(?:0?011|\+00)[ -]?/;
+
 /** Reduces one written number to digits, +, space and -, and keeps the writer's grouping. */
 export function toStoredPhone(writtenNumber: string): string {
   const phone = writtenNumber
-    .replace(/[ ().]+/g, ' ')
+    .replace(/[ ()./~]+/g, ' ')
     .replace(/ ?-[ -]*/g, '-')
     .replace('+ ', '+')
     .trim();
-  const lacksPlus = phone.startsWith('86') && parseMainlandNumber(phone) !== null;
-  return removeTrunkPrefix(lacksPlus ? `+${phone}` : phone);
+  const unprefixedPhone = phone.replace(FOREIGN_EXIT_CODE, '');
+  const lacksPlus = unprefixedPhone.startsWith('86') && parseMainlandNumber(unprefixedPhone) !== null;
+  return removeTrunkPrefix(lacksPlus ? `+${unprefixedPhone}` : phone);
 }
 
 /** The 0 of +44 (0)20 must not be dialled, but the 0 of Italy's +39 06 must. */

@@ -9,6 +9,11 @@ describe('payment codes', () => {
     [' HTTPS://QR.ALIPAY.COM./SAMPLE\n', 'Alipay'],
     ['https://render.alipay.com/p/s/i/?scheme=alipays%3A%2F%2Fsample', 'Alipay'],
     ['https://qr.95516.com:443/sample', 'UnionPay'],
+    ['upwallet://native/codepay', 'UnionPay'],
+    ['https://qr.alipay.hk/sample', 'Alipay'],
+    ['https://render.alipay.com/p/income.html?qrcode=https://qr.alipay.hk/sample', 'Alipay'],
+    ['\u200bwxp://f2f1sampleToken', 'WeChat Pay'],
+    ['https://qr.alipay.com/sample\r\n谢谢惠顾', 'Alipay'],
   ])('names the wallet of %j', (raw, walletName) => {
     expect(classifyQrCode(raw)).toMatchObject({ kind: 'payment', wallet: { en: walletName }, isCustomerCode: false });
   });
@@ -51,6 +56,7 @@ describe('links', () => {
   it.each([
     ['https://wx.tenpay.com.example.org/a', 'wx.tenpay.com.example.org'],
     ['https://wx.tenpay.com@example.org/a', 'example.org'],
+    ['https://wx.tenpay.com／@example.org/a', 'example.org'],
     ['https://example.org\\@wx.tenpay.com/a', 'example.org'],
     ['https://wx.tenpay.com。example.org/a', 'wx.tenpay.com.example.org'],
     ['https://ex\u0430mple.org/', 'xn--exmple-4nf.org'],
@@ -63,12 +69,14 @@ describe('links', () => {
     });
   });
 
-  it.each(['https://www.12306.cn/', 'https://samplemetro.example.org/', 'http://c3x.me/?n=7'])(
-    'reads %s as transit',
-    raw => {
-      expect(classifyQrCode(raw)).toMatchObject({ kind: 'transit', openUrl: raw });
-    },
-  );
+  it.each([
+    'https://www.12306.cn/',
+    'https://samplemetro.example.org/',
+    'https://www.chengdurail.com/',
+    'http://c3x.me/?n=7',
+  ])('reads %s as transit', raw => {
+    expect(classifyQrCode(raw)).toMatchObject({ kind: 'transit', openUrl: raw });
+  });
 
   it.each([
     ['http://example.org', { isSecure: false, isTableOrdering: false, requiredApp: null }],
@@ -84,6 +92,10 @@ describe('links', () => {
 describe('Wi-Fi codes', () => {
   it('gives an open network no password', () => {
     expect(classifyQrCode('wifi:s:Lobby;t:nopass;p:none;;')).toMatchObject({ networkName: 'Lobby', password: null });
+  });
+
+  it('removes the quotes that enclose a password', () => {
+    expect(classifyQrCode('WIFI:S:Lobby;P:"tea house";;')).toMatchObject({ password: 'tea house' });
   });
 
   it('recovers any escaped name and password', () => {

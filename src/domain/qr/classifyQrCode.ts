@@ -5,9 +5,21 @@ import type { QrCode, UrlCode } from './qrCode';
 
 // Control characters other than tab and line breaks, and the replacement character of a failed decode.
 const BINARY_CHARACTER = /[^\t\n\r -~\u00a0-\ufffc]/;
+// A code that was made from pasted text can have invisible characters, and a caption on later lines.
+const PASTE_ARTIFACTS = /\p{Cf}|\n[^]*/gu;
 
-// China Railway, metros with no keyword in their name, and shared bikes.
-const TRANSIT_DOMAINS = ['12306.cn', 'szmc.net', 'mobike.com', 't8.pub', 'c3x.me', 'hellobike.com', 'dc.tt'];
+// China Railway, operators with no keyword in their name, and shared bikes.
+const TRANSIT_DOMAINS = [
+  '12306.cn',
+  'szmc.net',
+  'chengdurail.com',
+  'bjbus.com',
+  'mobike.com',
+  't8.pub',
+  'c3x.me',
+  'hellobike.com',
+  'dc.tt',
+];
 const TRANSIT_HOST_LABEL = /(?:metro|subway|mtr|transit|railway|ditie|gongjiao)\./;
 
 const TABLE_ORDERING_DOMAINS = [
@@ -29,16 +41,16 @@ const ALIPAY_HOSTS = ['ur.alipay.com', 'm.alipay.com'];
 /** The first match wins: payment, transit, Wi-Fi, link, text. */
 export function classifyQrCode(raw: string): QrCode {
   const text = raw.trim();
-  const link = parseWebLink(text);
 
   // Before the binary check: a merchant name in another encoding must not remove the payment warning.
-  const payment = parsePaymentCode(text, link);
+  const payment = parsePaymentCode(text.replace(PASTE_ARTIFACTS, '').trim());
   if (payment !== null) {
     return { kind: 'payment', raw, ...payment };
   }
   if (text === '' || BINARY_CHARACTER.test(text)) {
     return { kind: 'unknown', raw };
   }
+  const link = parseWebLink(text);
   if (link === null) {
     const wifi = parseWifiCode(text);
     return wifi === null ? { kind: 'text', raw } : { kind: 'wifi', raw, ...wifi };

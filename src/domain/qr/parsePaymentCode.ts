@@ -1,4 +1,4 @@
-import type { WebLink } from './parseWebLink';
+import { parseWebLink } from './parseWebLink';
 import type { PaymentCode, Wallet } from './qrCode';
 
 const WECHAT_PAY = { en: 'WeChat Pay', zh: '微信支付' };
@@ -15,6 +15,7 @@ const WALLET_BY_HOST = new Map<string, Wallet | null>([
   ['payapp.weixin.qq.com', WECHAT_PAY],
   ['payapp.wechatpay.cn', WECHAT_PAY],
   ['qr.alipay.com', ALIPAY],
+  ['qr.alipay.hk', ALIPAY],
   ['mclient.alipay.com', ALIPAY],
   ['qr.95516.com', UNIONPAY],
   ['qr.pbcdci.cn', DIGITAL_YUAN],
@@ -33,11 +34,12 @@ const WALLET_BY_HOST = new Map<string, Wallet | null>([
 
 // These hosts serve ordinary pages too, and launch the wallet when the query holds one of its links.
 const ALIPAY_LAUNCHER_HOSTS = ['render.alipay.com', 'ds.alipay.com'];
-const ALIPAY_LINK_PARAMETER = /[?&]scheme=alipay/i;
+const ALIPAY_LINK_PARAMETER = /[?&](?:scheme=alipay|qrcode=)/i;
 
 const WALLET_SCHEMES = [
   { pattern: /^(?:wxp:\/\/|weixin:\/\/wxpay\/)/i, wallet: WECHAT_PAY },
-  { pattern: /^alipay(?:s|qr)?:\/\//i, wallet: ALIPAY },
+  { pattern: /^alipay(?:s|qr|hk)?:\/\//i, wallet: ALIPAY },
+  { pattern: /^upwallet:\/\//i, wallet: UNIONPAY },
 ];
 
 const BARE_CODES = [
@@ -53,8 +55,9 @@ const BARE_CODES = [
 
 const MASK = '••••••••';
 
-/** `link` is `text` parsed as a web link. `maskedText` keeps only the prefix that all such codes share. */
-export function parsePaymentCode(text: string, link: WebLink | null): Omit<PaymentCode, 'kind' | 'raw'> | null {
+/** `maskedText` keeps only the prefix that all such codes share. */
+export function parsePaymentCode(text: string): Omit<PaymentCode, 'kind' | 'raw'> | null {
+  const link = parseWebLink(text);
   if (link !== null) {
     const isAlipayLauncher = ALIPAY_LAUNCHER_HOSTS.includes(link.host) && ALIPAY_LINK_PARAMETER.test(link.url);
     const wallet = isAlipayLauncher ? ALIPAY : WALLET_BY_HOST.get(link.host);

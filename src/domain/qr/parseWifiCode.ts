@@ -21,6 +21,6 @@ export function parseWifiCode(text: string): Omit<WifiCode, 'kind' | 'raw'> | nu
 
 function getFieldValue(fields: readonly string[], key: string): string {
   const value = fields.find(field => field.slice(0, key.length).toUpperCase() === key)?.slice(key.length) ?? '';
-  // Unescaped quotes enclose a value that could be read as hexadecimal; they are not part of it.
-  return value.replace(/^"([\da-f]+)"$/i, '$1').replace(ESCAPED_CHARACTERS, '$1');
+  // Unescaped quotes enclose a value and are not part of it.
+  return value.replace(/^"(.+)"$/, '$1').replace(ESCAPED_CHARACTERS, '$1');
 }

@@ -17,8 +17,8 @@ export interface PaymentCode {
 export interface TransitCode {
   kind: 'transit';
   raw: string;
-  host: string | null;
-  openUrl: string | null;
+  host: string;
+  openUrl: string;
 }
 
 export interface UrlCode {

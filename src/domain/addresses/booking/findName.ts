@@ -4,7 +4,7 @@ import type { Segment } from './splitBookingText';
 const VENUE_WORDS: { type: AddressType; zh: string; en: string }[] = [
   {
     type: 'hotel',
-    zh: '酒店|[宾賓旅][馆館]|[饭飯]店|客[栈棧]|民宿|旅舍|旅店|公寓|度假村|锦江之星',
+    zh: '酒店|[宾賓旅][馆館]|[饭飯]店|客[栈棧]|民宿|旅舍|旅店|公寓|度假村|锦江之星|(?:汉庭|全季|如家|亚朵)(?!会员)',
     en: 'hotel|hostel|inn|resort|guest ?house|homestay|apartments?|suites|residences?|lodge|hilton|hyatt|marriott|sheraton|westin|kempinski|novotel|sofitel|ibis|intercontinental|crowne plaza|ritz-carlton|peninsula|shangri-la',
   },
   {
@@ -25,7 +25,7 @@ const CHINESE_NAME = new RegExp(
 const CHINESE_LEAD_IN =
   /^.*(?:预[订定](?:成功|的|了)?|订[的了]|入住的?|光临|我们?住?在|住在|分享|推荐|发现了?|\d[日晚间]的?)/;
 const CHINESE_NON_NAME =
-  /^.{0,2}$|^(?:我们|联系|致电|查看|咨询|关于|前往|到达|抵达|这|那|该|本店|请|如需|如有|如果)|[您你吗]|携程|美团|点评|飞猪|去哪儿|地图|订单|详情|成功|确认|取消|[¥$]|\d[月晚间分条:]|营业|人均/;
+  /^.{0,2}$|^(?:我们|联系|致电|查看|咨询|关于|前往|到达|抵达|这|那|该|本店|请|如需|如有|如果)|[您你吗]|携程|美团|点评|飞猪|去哪儿|华住会|^首旅如家$|地图|订单|详情|成功|确认|取消|[¥$]|\d[月晚间分条:]|营业|人均/;
 const CAPITALISED_PHRASES =
   /(?:\b[A-Z\d]|\bibis)[\w'’.&-]*(?: (?:(?:by|on|of|the|and|&|-) ){0,2}\(?[A-Z][\w'’.&-]*\)?)+/g;
 const ENGLISH_NON_NAME =

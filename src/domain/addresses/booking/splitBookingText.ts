@@ -1,5 +1,5 @@
 import { countIdeographs } from '../../menu/countIdeographs';
-import { trimPunctuation } from '../../phone/trimPunctuation';
+import { trimPunctuation } from '../../text/trimPunctuation';
 import { removeLinks } from '../coordinates/parseMapLink';
 import { readLabel, splitAtLabels, type BookingField } from './bookingLabels';
 
@@ -21,6 +21,8 @@ const CONTENT_START = /[\w(+¥$£€\u00c0-\u024f\u3040-\u9fff]/;
 const PICTOGRAPHS = /[\u2190-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]/g;
 // Replaced by a slash, so that a list of phone numbers stays in one segment.
 const PHONE_LIST_SEPARATORS = /(\d{4})[,;] ?(?=\d[\d-]{6})(?!20\d\d-)/g;
+// Shopping and delivery apps copy an address as a region and a street, each with its own label.
+const REGION_AND_STREET = /所在地区 ?: ?(.{1,40})\n详细地址 ?: ?/;
 const IDEOGRAPH_SPAN = /[\dA-Za-z]{0,10}[\u3400-\u9fff](?:.*[\u3400-\u9fff])?[\w-]{0,10}\)?/;
 const ENGLISH_PHRASE = /[a-z]{2},? [a-z]{2}/i;
 
@@ -53,6 +55,7 @@ function listLines(text: string): string[] {
   return removeLinks(text)
     .replace(PICTOGRAPHS, '')
     .replace(PHONE_LIST_SEPARATORS, '$1/')
+    .replace(REGION_AND_STREET, '地址:$1')
     .replace(/\([^()\n]{0,40}\n[^()\n]{0,40}\)/g, bracket =>
       bracket.replace('\n', countIdeographs(bracket) > 0 ? '' : ' '),
     )

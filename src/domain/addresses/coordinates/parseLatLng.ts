@@ -1,4 +1,4 @@
-import { normalizePastedText } from '../../phone/normalizePastedText';
+import { normalizePastedText } from '../../text/normalizePastedText';
 import type { LatLng } from '../address';
 import { isNearChina } from './latLng';
 

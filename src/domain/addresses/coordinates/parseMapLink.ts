@@ -4,7 +4,7 @@ import type { Coordinates, LatLng } from '../address';
 import { parseLatLng } from './parseLatLng';
 
 const LINKS =
-  /(?:(?:https?|iosamap|androidamap|amapuri|baidumap):\/\/|\bgeo:(?=[-\d])|\b(?:maps\.|surl\.amap\.|j\.map\.|goo\.gl)(?=[a-z/]))[^\s<>"。]+/gi;
+  /(?:(?:https?|iosamap|androidamap|amapuri|baidumap):\/\/|\bgeo:(?=[-\d])|\b(?:maps\.|surl\.amap\.|j\.map\.|goo\.gl|google\.com\/maps)(?=[a-z/]))[^\s<>"。]+/gi;
 const SHORT_LINK =
   /^(?:https?:\/\/)?(?:maps\.app\.goo\.gl|goo\.gl|surl\.amap\.com|j\.map\.baidu\.com|maps\.apple(?:\.com)?\/p|dpurl\.cn)\//i;
 
@@ -34,6 +34,8 @@ const SEPARATE_PARAMETERS = [
 
 const PARAMETER_PAIR = /(?:^|[,:@])(-?\d{1,3}\.\d{1,20}), ?(-?\d{1,3}\.\d{1,20})/;
 const GOOGLE_PLACES = /!3d(-?[\d.]{1,24})!4d(-?[\d.]{1,24})/g;
+const GOOGLE_ROUTE_END = /\/(-?\d{1,3}\.\d{1,20}),\+?(-?\d{1,3}\.\d{1,20})\/?(?:@|data=|$)/;
+const GOOGLE_ROUTE_STOPS = /!1d(-?[\d.]{1,24})!2d(-?[\d.]{1,24})/g;
 const PATH_PAIR = /(?:\/@|^geo:|\/(?:place|search)\/|#map=\d\d?\/)(-?\d{1,3}\.\d{1,20})[,/]\+?(-?\d{1,3}\.\d{1,20})/;
 const BAIDU_MERCATOR_PAIR = /\/@(\d{7,8}(?:\.\d{1,20})?),(\d{7}(?:\.\d{1,20})?)/;
 
@@ -67,16 +69,21 @@ export function parseMapLink(link: string): Coordinates | null {
   return system === 'bd09' ? convertFromBaidu([point.lng, point.lat], 'BD09') : { ...point, coordinateSystem: system };
 }
 
-function findPoint({ href, searchParams }: URL): LatLng | null {
+function findPoint({ href, pathname, searchParams }: URL): LatLng | null {
   const pairs = [
     // Google lists the previously viewed place before the current one.
     [...href.matchAll(GOOGLE_PLACES)].at(-1)?.slice(1),
     ...PAIR_PARAMETERS.map(name => PARAMETER_PAIR.exec(searchParams.get(name) ?? '')?.slice(1)),
     ...SEPARATE_PARAMETERS.map(names => names.map(name => searchParams.get(name))),
-    PATH_PAIR.exec(href)?.slice(1),
+    pathname.startsWith('/maps/dir/') ? findRouteEnd(pathname) : PATH_PAIR.exec(href)?.slice(1),
   ];
   const pair = pairs.find(values => values?.every(Boolean));
   return pair === undefined ? null : parseLatLng(pair.join(' '));
+}
+
+/** The view of a route is centred between its ends, so only its last stop is the destination. */
+function findRouteEnd(pathname: string): string[] | undefined {
+  return (GOOGLE_ROUTE_END.exec(pathname) ?? [...pathname.matchAll(GOOGLE_ROUTE_STOPS)].at(-1))?.slice(1);
 }
 
 function getLinkSystem({ protocol, hostname, searchParams }: URL): Coordinates['coordinateSystem'] | 'bd09' {
