@@ -10,6 +10,12 @@ const contentDirectory = mkdtempSync(path.join(tmpdir(), 'city-tips-'));
 
 afterAll(() => rmSync(contentDirectory, { recursive: true }));
 
+it('has tips for each of the 20 most visited cities', () => {
+  const tips = buildCityTips('content', cityIds, dishes);
+
+  expect(tips.map(tip => tip.cityId)).toEqual(expect.arrayContaining(cityIds.slice(0, 20)));
+});
+
 it('links the dishes of a city to the dictionary', () => {
   const tip = buildCityTips('content', cityIds, dishes).find(({ cityId }) => cityId === 'beijing');
 

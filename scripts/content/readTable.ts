@@ -20,13 +20,14 @@ export const optionalCellSchema = z.string().transform(cell => (cell === '' ? nu
 
 /** Reads a tab-separated file whose first row is the header. Missing trailing cells are empty. */
 export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Located<Row>[] {
-  const [columnNames = [], ...lines] = parse(readFileSync(filePath), {
+  const [header = [], ...lines] = parse(readFileSync(filePath), {
     delimiter: '\t',
     record_delimiter: ['\r\n', '\n', '\r'],
     quote: false,
     bom: true,
     relax_column_count: true,
-  }).map(cells => cells.map(cell => cell.trim()));
+  }).map(cells => cells.map(readCell));
+  const columnNames = header.map(name => name.toLowerCase());
 
   return lines.flatMap((cells, lineIndex) => {
     if (cells.every(cell => cell === '')) {
@@ -39,8 +40,17 @@ export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Loc
     const record = Object.fromEntries(columnNames.map((name, columnIndex) => [name, cells[columnIndex] ?? '']));
     const result = rowSchema.safeParse(record);
     if (!result.success) {
-      throw new ContentError(location, z.prettifyError(result.error));
+      const missingName = result.error.issues.flatMap(({ path }) => path.slice(0, 1)).find(name => !(name in record));
+      throw missingName === undefined
+        ? new ContentError(location, z.prettifyError(result.error))
+        : new ContentError(`${filePath}:1`, `the tab-separated header has no column "${String(missingName)}"`);
     }
     return [{ ...result.data, location }];
   });
+}
+
+/** A spreadsheet quotes a cell that has a comma. The parser's own quoting would let a stray quote join rows. */
+function readCell(cell: string): string {
+  const text = cell.trim();
+  return /^"((?:[^"]|"")*)"$/.exec(text)?.[1]?.replaceAll('""', '"') ?? text;
 }
