@@ -15,6 +15,15 @@ it('installs the newer pack of an app update', async () => {
   expect(contentStore.version).toBe(6);
 });
 
+it('starts on the older content when the pack of an app update cannot be written', async () => {
+  const { services } = await startTestApp(createTestServices({ bundledContent: buildBundledContent(5) }));
+  services.disk.failStatements(/insert into "contentTable"/);
+
+  const { contentStore } = await startTestApp({ ...services, bundledContent: buildBundledContent(6) });
+
+  expect(contentStore.version).toBe(5);
+});
+
 it.each([4, 5])('does not load a bundled version %i over version 5', async version => {
   const { services } = await startTestApp(createTestServices({ bundledContent: buildBundledContent(5) }));
   const bundledContent = buildBundledContent(version);

@@ -44,10 +44,6 @@ export class ContentStore {
     return this.citiesById.get(cityId)?.nameEn ?? 'China';
   }
 
-  getCurrencySymbol(currencyCode: string): string {
-    return this.guide.currencies.find(currency => currency.code === currencyCode)?.symbol ?? `${currencyCode} `;
-  }
-
   async loadGuide(): Promise<void> {
     await this.readGuide().catch(() => this.rebuildFromBundle());
   }
@@ -70,20 +66,34 @@ export class ContentStore {
     await this.loadDictionary();
   }
 
-  /** Installs the bundled pack first when it is newer than the installed one, or of another format. */
   private async readGuide(): Promise<void> {
-    const { bundledContent } = this.services;
-    const { manifest } = bundledContent;
-    let installed = await this.repository.readInstalledVersion();
-    if (installed?.formatVersion !== manifest.formatVersion || installed.version < manifest.version) {
-      await this.writePack(await bundledContent.loadPack());
-      installed = manifest;
-    }
+    const version = await this.installBundleIfNewer();
     const guide = await this.repository.readTables(guideSchema.keyof().options);
     runInAction(() => {
-      this.version = installed.version;
+      this.version = version;
       this.loadedGuide = guide;
     });
+  }
+
+  /** Resolves to the version that is installed afterwards. */
+  private async installBundleIfNewer(): Promise<number> {
+    const { bundledContent } = this.services;
+    const { manifest } = bundledContent;
+    const installed = await this.repository.readInstalledVersion();
+    const isUsable = installed?.formatVersion === manifest.formatVersion;
+    if (isUsable && installed.version >= manifest.version) {
+      return installed.version;
+    }
+    try {
+      await this.writePack(await bundledContent.loadPack());
+      return manifest.version;
+    } catch (error) {
+      // On a full disk, the older content keeps the app working until the next start.
+      if (isUsable) {
+        return installed.version;
+      }
+      throw error;
+    }
   }
 
   /** `content.db` holds nothing of the user's, so a damaged one is replaced. */
