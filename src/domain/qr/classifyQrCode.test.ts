@@ -136,3 +136,7 @@ it('opens only web and wallet schemes, whatever the payload', () => {
     { seed: 1, numRuns: 1000 },
   );
 });
+
+it('treats a payment host with no scheme as payment', () => {
+  expect(classifyQrCode('qr.alipay.com/fkx00000example').kind).toBe('payment');
+});

@@ -53,11 +53,12 @@ const BARE_CODES = [
   { pattern: /^000201\d{4}.{10}/, wallet: null, isCustomerCode: false },
 ];
 
+const LINK_WITHOUT_SCHEME = /^[a-z][a-z\d.-]*\//i;
 const MASK = '••••••••';
 
 /** `maskedText` keeps only the prefix that all such codes share. */
 export function parsePaymentCode(text: string): Omit<PaymentCode, 'kind' | 'raw'> | null {
-  const link = parseWebLink(text);
+  const link = parseWebLink(LINK_WITHOUT_SCHEME.test(text) ? `https://${text}` : text);
   if (link !== null) {
     const isAlipayLauncher = ALIPAY_LAUNCHER_HOSTS.includes(link.host) && ALIPAY_LINK_PARAMETER.test(link.url);
     const wallet = isAlipayLauncher ? ALIPAY : WALLET_BY_HOST.get(link.host);
