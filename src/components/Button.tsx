@@ -1,4 +1,5 @@
 import { StyleSheet, type ViewProps } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from '../theme/spacing';
 import { tones, type Tone } from '../theme/tones';
 import { useColors } from '../theme/useColors';
@@ -19,6 +20,8 @@ interface ButtonProps {
 
 export function Button({ label, onPress, icon, tone = 'primaryFill', isCompact, isDisabled, style }: ButtonProps) {
   const colors = useColors();
+  // A full-size label needs the whole width.
+  const isIconHidden = useIsLargeText() && !isCompact;
   const { background, foreground } = tones[tone];
   return (
     <Touchable
@@ -26,7 +29,7 @@ export function Button({ label, onPress, icon, tone = 'primaryFill', isCompact, 
       disabled={isDisabled}
       style={[styles.button, isCompact && styles.compact, { backgroundColor: colors[background] }, style]}
     >
-      {icon && <Icon icon={icon} color={foreground} size={isCompact ? 18 : 20} />}
+      {icon && !isIconHidden && <Icon icon={icon} color={foreground} size={isCompact ? 18 : 20} />}
       <Text variant={isCompact ? 'label' : 'rowTitle'} color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radii } from '../theme/spacing';
 import { tones } from '../theme/tones';
@@ -7,6 +8,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
+  /** A `button` chip opens a picker, and has a chevron. */
   role: 'radio' | 'checkbox' | 'button';
   label: string;
   icon?: IconComponent;
@@ -28,6 +30,7 @@ export function Chip({ role, label, icon, isSelected, onPress }: ChipProps) {
       <Text variant="label" color={foreground} style={styles.label}>
         {label}
       </Text>
+      {role === 'button' && <Icon icon={ChevronDown} color={foreground} size={17} />}
     </Touchable>
   );
 }

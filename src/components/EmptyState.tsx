@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { spacing } from '../theme/spacing';
 import { Column } from './Column';
 import { Text } from './Text';
-
-/** In a shorter window the illustration would push the buttons off the screen. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 680;
 
 interface EmptyStateProps {
   /** Usually a `SpotIllustration`. */
@@ -18,11 +17,13 @@ interface EmptyStateProps {
 
 /** The layout of every empty, offline, denied and error state. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
-  const hasRoomForIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  // The illustration would push the buttons off the screen.
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
       <Column gap="sm" align="center">
-        {hasRoomForIllustration && illustration}
+        {!isShortWindow && !isLargeText && illustration}
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme/spacing';
 import { Column } from './Column';
 import { Icon } from './Icon';
@@ -12,6 +13,8 @@ interface ListRowProps {
   /** A string is set as a caption. Pass `ChineseText` for Chinese. */
   subtitle?: string | ReactElement;
   leading?: ReactNode;
+  /** A tag or price at the end of the row. At large text sizes it moves below the subtitle. */
+  value?: ReactNode;
   /** Replaces the chevron. Not a control: `action` holds one. */
   trailing?: ReactNode;
   /** A control beside the row's own touch target, so that screen readers reach both. */
@@ -19,7 +22,8 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, action, onPress }: ListRowProps) {
+export function ListRow({ title, subtitle, leading, value, trailing, action, onPress }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const chevron = onPress && !action && <Icon icon={ChevronRight} color="textSecondary" size={18} />;
   const content = (
     <>
@@ -33,7 +37,9 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
         ) : (
           subtitle
         )}
+        {isLargeText && Boolean(value) && <View style={styles.stackedValue}>{value}</View>}
       </Column>
+      {!isLargeText && value}
       {trailing ?? chevron}
     </>
   );
@@ -62,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stackedValue: { alignItems: 'flex-start', paddingTop: spacing.xs },
   action: { paddingRight: spacing.md },
 });

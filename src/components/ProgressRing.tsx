@@ -38,7 +38,7 @@ export function ProgressRing({ percent, label }: { percent: number; label: strin
           />
         </Svg>
       </View>
-      <Text variant="label" maxFontSizeMultiplier={1.15}>{`${percent}%`}</Text>
+      <Text variant={percent < 100 ? 'label' : 'tag'} maxFontSizeMultiplier={1.15}>{`${percent}%`}</Text>
     </View>
   );
 }

@@ -51,7 +51,7 @@ export function Screen({
         <View style={styles.body}>
           {isScrollable ? <ScrollContent refreshControl={refreshControl}>{children}</ScrollContent> : children}
         </View>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -59,5 +59,10 @@ export function Screen({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -14,7 +14,7 @@ interface SectionProps {
 export function Section({ title, accessory, children }: SectionProps) {
   return (
     <Column gap="sm">
-      <Row justify="space-between" style={styles.header}>
+      <Row justify="space-between" canWrap style={styles.header}>
         <Text role="heading" variant="overline" color="textSecondary" style={styles.title}>
           {title}
         </Text>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/spacing';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { ScrollContent } from './ScrollContent';
@@ -13,6 +14,7 @@ import { ToastView } from './ToastView';
 
 interface SheetProps {
   title: string;
+  leading?: ReactNode;
   onClose: () => void;
   /** Takes the full height, for a child that scrolls by itself. */
   isFullHeight?: boolean;
@@ -22,7 +24,7 @@ interface SheetProps {
 const SLIDE_DISTANCE = 120;
 
 /** The bottom sheet of every picker and confirm step. It is open while mounted. */
-export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
+export function Sheet({ title, leading, onClose, isFullHeight, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -45,7 +47,8 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
             slideStyle,
           ]}
         >
-          <Row style={styles.header}>
+          <Row gap="md" style={styles.header}>
+            {leading}
             <Text role="heading" variant="heading" style={styles.fill}>
               {title}
             </Text>
@@ -55,6 +58,7 @@ export function Sheet({ title, onClose, isFullHeight, children }: SheetProps) {
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastView />
+      <DoubleTapGuard />
     </Modal>
   );
 }
@@ -71,6 +75,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
-  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  header: { padding: spacing.lg, paddingBottom: spacing.md },
   fill: { flex: 1 },
 }));

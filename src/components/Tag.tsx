@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: 'transparent',
   },

@@ -23,7 +23,10 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+const MAX_SCALED_TEXT_SIZE = 34;
+
 /** Small text follows the system's text size up to 200%. Text that is already large grows less. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return typography[variant].fontSize > 24 ? 1.25 : 2;
+  const { fontSize } = typography[variant];
+  return Math.min(2, Math.max(1.25, MAX_SCALED_TEXT_SIZE / fontSize));
 }

@@ -72,7 +72,9 @@ function ChoiceTile({ icon, name, isChecked, onPress }: ChoiceTileProps) {
     >
       <Icon icon={icon} color="primary" size={26} />
       <View>
-        <Text variant="label">{name.en}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.6}>
+          {name.en.replace(' / ', ' /\n')}
+        </Text>
         <ChineseText variant="caption" color="textSecondary">
           {name.zh}
         </ChineseText>

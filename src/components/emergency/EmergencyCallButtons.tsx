@@ -1,4 +1,5 @@
 import { EMERGENCY_SERVICES } from '../../domain/emergency/emergencyServices';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/spacing';
 import { ChineseText } from '../ChineseText';
@@ -13,6 +14,7 @@ import { useDialer } from './useDialer';
 /** Uses no store and no navigation, so it also works before onboarding and after a failed start. */
 export function EmergencyCallButtons() {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const { dialNumber, fallbackSheet } = useDialer();
   return (
     <>
@@ -31,7 +33,7 @@ export function EmergencyCallButtons() {
               <IconTile icon={EMERGENCY_ICONS[phoneNumber]} tone="onFill" isRound />
             </Row>
             <Row justify="space-between" gap="xs" canWrap>
-              <Text variant="rowTitle" color="onFill">
+              <Text variant={isNarrowWindow ? 'label' : 'rowTitle'} color="onFill">
                 {nameEn}
               </Text>
               <ChineseText variant="caption" color="onFill">

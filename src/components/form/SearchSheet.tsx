@@ -45,7 +45,8 @@ export function SearchSheet<Id extends string>({
           <ListRow
             title={option.title}
             subtitle={option.subtitle}
-            trailing={option.id === selectedId && <Tag icon={Check} label="Selected" tone="primary" />}
+            trailing={false}
+            value={option.id === selectedId && <Tag icon={Check} label="Selected" tone="primary" />}
             onPress={() => selectOption(option.id)}
           />
         )}
