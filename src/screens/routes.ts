@@ -14,6 +14,8 @@ export type DeckCard = CardContent & { id?: string };
 export interface CardDeck {
   cards: readonly DeckCard[];
   initialIndex?: number;
+  /** The cards are questions for one person, who is led from each to the next. All answers stay in view. */
+  isQuestionnaire?: boolean;
 }
 
 export type TabParamList = {

@@ -113,15 +113,37 @@ it('finds a phrase of another category by search', async () => {
   expect(screen.getAllByText(/救护车/)).not.toHaveLength(0);
 });
 
-it('words the allergy card for a child', async () => {
-  await renderApp({ trip: { allergenIds: ['peanut'] } });
-  await pressButton('Allergy card');
-  await pressButton('Card options');
+describe('the allergy card', () => {
+  let services;
 
-  await pressTab('My child');
-  await pressButton('Done');
+  beforeEach(async () => {
+    services = await renderApp({ trip: { allergenIds: ['peanut'] } });
+    await pressButton('Allergy card');
+  });
 
-  expect(screen.getByText(/孩子对花生/)).toBeOnTheScreen();
+  it('is worded for a child in one tap', async () => {
+    await pressTab('My child');
+
+    expect(screen.getByText(/孩子对花生/)).toBeOnTheScreen();
+  });
+
+  it('restores the brightness while the allergens are edited', async () => {
+    await pressButton('Card options');
+
+    await pressButton(/^Allergens and diet/);
+
+    expect(services.display.setMaxBrightness).toHaveBeenLastCalledWith(false);
+  });
+
+  it('returns with an allergen that was added from it', async () => {
+    await pressButton('Card options');
+    await pressButton(/^Allergens and diet/);
+    await pressControl('checkbox', 'Sesame');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/allergy to peanuts and sesame/)).toBeOnTheScreen();
+  });
 });
 
 it('tells the user in English what the server answered about a dish', async () => {
@@ -132,4 +154,16 @@ it('tells the user in English what the server answered about a dish', async () =
   await pressButton(/^有/);
 
   expect(screen.getByText('They say yes, it contains this.')).toBeOnTheScreen();
+});
+
+it('keeps a yes in view after the server answers no to the next question', async () => {
+  await scanMenu(await renderApp({ trip: { allergenIds: ['peanut', 'sesame'] } }), '月下独酌 32元');
+  await pressButton('Ask staff');
+  await pressButton(/^有/);
+
+  await pressButton(/Next question/);
+  await pressButton(/^没有/);
+
+  expect(screen.getByText('They say yes, it contains this.')).toBeOnTheScreen();
+  expect(screen.getByText(/They say it doesn’t contain this/)).toBeOnTheScreen();
 });

@@ -64,6 +64,27 @@ describe('offline with a peanut allergy', () => {
     expect(screen.getByText('3 dishes, 1 flagged')).toBeOnTheScreen();
   });
 
+  it('copies the allergy note with no order', async () => {
+    await scanMenu(services, '米饭');
+
+    await pressButton('Copy allergy note');
+
+    expect(services.clipboard.writeText).toHaveBeenCalledWith(expect.stringMatching(/花生.*过敏/));
+  });
+
+  it('says that an open scan was deleted from the history', async () => {
+    await scanMenu(services, '米饭');
+    await pressButton('Add page');
+    await pressButton('History');
+    await pressButton(/^Delete the scan/);
+    await pressButton('Yes, delete');
+
+    await pressButton('Back');
+    await pressButton('Close');
+
+    expect(screen.getByText('This scan was deleted')).toBeOnTheScreen();
+  });
+
   it('names a photo that was left out of the scan', async () => {
     services.photoPicker.pickPhotos.mockResolvedValue({ status: 'picked', photoUris: ['file:///1', 'file:///2'] });
     services.textRecognizer.recognizeLines

@@ -52,6 +52,7 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
       ) : (
         <ChecklistTags item={item} />
       )}
+      {item.feature && <FeatureLink feature={item.feature} />}
       <Card>
         <Paragraph title="What to do" text={item.instruction} />
         <Divider />
@@ -59,7 +60,7 @@ export const ChecklistItemScreen = observer(function ChecklistItemScreen({ route
         <Divider />
         <Paragraph title="The usual mistake" text={item.mistake} />
       </Card>
-      {item.feature && <FeatureLink feature={item.feature} />}
+
       <TextField
         control={form.control}
         name="notes"

@@ -2,6 +2,7 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { SpotIllustration } from '../../components/art/SpotIllustration';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -56,8 +57,10 @@ export const ChecklistScreen = observer(function ChecklistScreen() {
         <EmptyState
           illustration={<SpotIllustration icon={PartyPopper} />}
           title="Nothing left here"
-          message="Everything in this list is done. Choose All to look back over it."
-        />
+          message="Everything in this list is done."
+        >
+          <Button label="Show all items" tone="primary" onPress={() => applyFilter('all')} />
+        </EmptyState>
       )}
     </Screen>
   );

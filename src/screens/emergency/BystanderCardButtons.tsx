@@ -7,6 +7,7 @@ import { Grid } from '../../components/Grid';
 import { Text } from '../../components/Text';
 import { buildBystanderCard } from '../../domain/emergency/buildBystanderCard';
 import { EMERGENCY_SERVICES } from '../../domain/emergency/emergencyServices';
+import { spacing } from '../../theme/spacing';
 
 export function BystanderCardButtons() {
   const navigation = useNavigation();
@@ -26,6 +27,7 @@ export function BystanderCardButtons() {
             icon={EMERGENCY_ICONS[phoneNumber]}
             tone="danger"
             isCompact
+            style={{ paddingHorizontal: spacing.xs }}
             onPress={() => navigation.navigate('ShowCard', { cards: [buildBystanderCard(phoneNumber)] })}
           />
         ))}

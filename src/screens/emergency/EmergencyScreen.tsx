@@ -12,6 +12,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme/spacing';
 import type { TabScreenProps } from '../routes';
 import { BystanderCardButtons } from './BystanderCardButtons';
@@ -30,8 +31,8 @@ export function EmergencyScreen({ navigation }: TabScreenProps<'Emergency'>) {
           label="Emergency phrases"
           onPress={() => navigation.navigate('EmergencyPhrases')}
         />
-        <Tile icon={HeartPulse} label="My medical card" onPress={() => navigation.navigate('MedicalCard')} />
-        <Tile icon={BookUser} label="Lost passport" onPress={() => navigation.navigate('LostPassport')} />
+        <Tile icon={HeartPulse} label={'My medical\ncard'} onPress={() => navigation.navigate('MedicalCard')} />
+        <Tile icon={BookUser} label={'Lost\npassport'} onPress={() => navigation.navigate('LostPassport')} />
       </Grid>
       <ContactSection />
       <Section title="Advice">
@@ -44,11 +45,14 @@ export function EmergencyScreen({ navigation }: TabScreenProps<'Emergency'>) {
 }
 
 function Tile({ icon, label, onPress }: { icon: IconComponent; label: string; onPress: () => void }) {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card isPadded={false} style={styles.card}>
       <Touchable onPress={onPress} style={styles.tile}>
         <Icon icon={icon} color="primary" size={24} />
-        <Text variant="label">{label}</Text>
+        <Text variant={isNarrowWindow ? 'tag' : 'label'} maxFontSizeMultiplier={1.6}>
+          {label}
+        </Text>
       </Touchable>
     </Card>
   );
@@ -56,5 +60,5 @@ function Tile({ icon, label, onPress }: { icon: IconComponent; label: string; on
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: spacing.sm },
+  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: 0 },
 });

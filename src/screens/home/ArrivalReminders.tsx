@@ -1,10 +1,12 @@
 import Stamp from 'lucide-react-native/icons/stamp';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { Card } from '../../components/Card';
+import { View } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
 import { listArrivalReminders, type ArrivalReminder } from '../../domain/trip/listArrivalReminders';
 import { useStores } from '../../hooks/useStores';
 import { useWrite } from '../../hooks/useWrite';
@@ -15,14 +17,26 @@ export const ArrivalReminders = observer(function ArrivalReminders() {
   const dismissReminder = useWrite((reminder: ArrivalReminder) =>
     preferenceStore.savePreference(reminder.dismissalKey, trip.arrivalDate),
   );
-  return listArrivalReminders(trip, deviceStore.today, preferenceStore.preferences).map(reminder => (
-    <Card key={reminder.dismissalKey} isPadded={false}>
-      <ListRow
-        leading={<IconTile icon={Stamp} tone="warning" />}
-        title={reminder.title}
-        subtitle={reminder.message}
-        action={<IconButton icon={X} label={`Dismiss: ${reminder.title}`} onPress={() => dismissReminder(reminder)} />}
-      />
-    </Card>
-  ));
+  const reminders = listArrivalReminders(trip, deviceStore.today, preferenceStore.preferences);
+
+  return (
+    reminders.length > 0 && (
+      <View>
+        <RowGroup>
+          {reminders.map(reminder => (
+            <ListRow
+              key={reminder.dismissalKey}
+              leading={<IconTile icon={Stamp} tone="warning" size={44} />}
+              title={reminder.title}
+              subtitle={reminder.message}
+              action={
+                <IconButton icon={X} label={`Dismiss: ${reminder.title}`} onPress={() => dismissReminder(reminder)} />
+              }
+            />
+          ))}
+        </RowGroup>
+        <DoubleTapGuard key={reminders.length} />
+      </View>
+    )
+  );
 });

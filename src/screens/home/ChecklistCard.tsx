@@ -40,7 +40,7 @@ function describeProgress({ itemCount, doneCount, blockingCount }: ChecklistProg
   if (doneCount === itemCount) {
     return `All ${itemCount} done. You are ready.`;
   }
-  return `${doneCount} of ${itemCount} done · ${blockingCount === 0 ? 'nothing' : blockingCount} blocking`;
+  return `${doneCount} of ${itemCount} done · ${blockingCount === 0 ? 'nothing' : blockingCount}\u00a0blocking`;
 }
 
 const NextBlockingTask = observer(function NextBlockingTask({ item }: { item: ChecklistItem }) {

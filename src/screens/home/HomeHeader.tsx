@@ -11,21 +11,27 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { describeTripPhase } from '../../domain/trip/describeTripPhase';
 import { TRIP_TYPE_NAMES } from '../../domain/trip/trip';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
 import { radii, spacing } from '../../theme/spacing';
 
-/** In a narrower window the largest headline would reach the sun. */
-const MIN_DISPLAY_HEADLINE_WIDTH = 360;
+// The backdrop scales with the width, and its sun must stay below the Settings button.
+const HEIGHT_TO_WIDTH_RATIO = 0.625;
+const MAX_BACKDROP_HEIGHT = 300;
 
 export const HomeHeader = observer(function HomeHeader() {
   const navigation = useNavigation();
   const { contentStore, tripStore } = useStores();
-  const isNarrow = useWindowDimensions().width < MIN_DISPLAY_HEADLINE_WIDTH;
+  // The text must stay clear of the sun and the peaks.
+  const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
+  const minHeight = Math.min(useWindowDimensions().width * HEIGHT_TO_WIDTH_RATIO, MAX_BACKDROP_HEIGHT);
   const { trip, phase } = tripStore;
   const cityName = contentStore.getCityName(trip.cityId);
   const countdown = phase.kind === 'undated' ? null : describeTripPhase(phase, cityName);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { minHeight }]}>
       <MountainBackdrop />
       <Row justify="space-between">
         <Text variant="overline" color="onFillSecondary">{`${TRIP_TYPE_NAMES[trip.type]} trip`}</Text>
@@ -37,18 +43,18 @@ export const HomeHeader = observer(function HomeHeader() {
             {countdown.headline}
           </Text>
           <Text color="onFillSecondary" style={styles.detail}>
-            {countdown.detail}
+            {isNarrow || isLargeText ? countdown.detail.replace(' · ', '\n') : countdown.detail}
           </Text>
         </Column>
       ) : (
         <Column gap="sm" align="flex-start">
-          <Text role="heading" variant="figure" color="onFill">
+          <Text role="heading" variant="figure" color="onFill" maxFontSizeMultiplier={1}>
             Your trip
           </Text>
           <Button
             label="Add arrival date"
             icon={CalendarPlus}
-            tone="onFill"
+            tone="surface"
             isCompact
             onPress={() => navigation.navigate('EditTrip')}
           />
@@ -60,7 +66,6 @@ export const HomeHeader = observer(function HomeHeader() {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 216,
     paddingTop: spacing.sm,
     paddingBottom: 72,
     paddingLeft: 20,

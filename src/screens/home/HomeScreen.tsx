@@ -1,6 +1,8 @@
+import { observer } from 'mobx-react-lite';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { useStores } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/spacing';
 import { ArrivalReminders } from './ArrivalReminders';
@@ -10,9 +12,11 @@ import { HomeTiles } from './HomeTiles';
 import { HotelCard } from './HotelCard';
 import { LiveInfoStrip } from './LiveInfoStrip';
 
-export function HomeScreen() {
+export const HomeScreen = observer(function HomeScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { checklistStore, tripStore } = useStores();
+  const isChecklistRelevant = tripStore.phase.kind !== 'arrived' || checklistStore.progress.percent < 100;
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <FocusedStatusBar backgroundScheme="dark" />
@@ -22,14 +26,15 @@ export function HomeScreen() {
         <View style={styles.content}>
           <HotelCard />
           <ArrivalReminders />
-          <ChecklistCard />
+          {isChecklistRelevant && <ChecklistCard />}
           <LiveInfoStrip />
           <HomeTiles />
+          {!isChecklistRelevant && <ChecklistCard />}
         </View>
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },

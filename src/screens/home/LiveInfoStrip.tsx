@@ -15,9 +15,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeAirQuality } from '../../domain/liveInfo/describeAirQuality';
 import { formatShortRate } from '../../domain/money/exchangeRate';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
 import { AIR_QUALITY_COLORS } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
+import { useColors } from '../../theme/useColors';
 
 export const LiveInfoStrip = observer(function LiveInfoStrip() {
   const navigation = useNavigation();
@@ -40,13 +43,14 @@ export const LiveInfoStrip = observer(function LiveInfoStrip() {
   return (
     <Card isPadded={false}>
       <Touchable accessibilityHint="Opens live info" onPress={openLiveInfo} style={styles.strip}>
-        <Row justify="space-between" canWrap>
+        <Row canWrap>
           <Figure
             label={`1 ${rate.currencyCode}${rate.source === 'own' ? ', your rate' : ''}`}
             value={formatShortRate(rate)}
           />
           {info && (
             <Figure
+              hasDivider
               label={contentStore.getCityName(tripStore.trip.cityId)}
               value={`${Math.round(info.tempC)}°`}
               leading={<Icon icon={WEATHER_ICONS[info.code]} size={18} />}
@@ -63,22 +67,29 @@ export const LiveInfoStrip = observer(function LiveInfoStrip() {
 function AirQualityFigure({ aqi }: { aqi: number }) {
   const { levelIndex, shortName } = describeAirQuality(aqi);
   const dot = <View style={[styles.dot, { backgroundColor: AIR_QUALITY_COLORS[levelIndex] }]} />;
-  return <Figure label="Air quality" value={String(aqi)} leading={dot} remark={shortName} />;
+  return <Figure hasDivider label="Air quality" value={String(aqi)} leading={dot} remark={shortName} />;
 }
 
-function Figure({
-  label,
-  value,
-  leading,
-  remark,
-}: {
+interface FigureProps {
   label: string;
   value: string;
   leading?: ReactNode;
   remark?: string;
-}) {
+  hasDivider?: boolean;
+}
+
+function Figure({ label, value, leading, remark, hasDivider }: FigureProps) {
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
-    <View>
+    <View
+      style={[
+        styles.figure,
+        hasDivider && !isLargeText && !isNarrowWindow && styles.dividedFigure,
+        { borderColor: colors.border },
+      ]}
+    >
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -95,5 +106,7 @@ function Figure({
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  figure: { flexGrow: 1 },
+  dividedFigure: { paddingLeft: spacing.md, borderLeftWidth: 1 },
   dot: { width: 10, height: 10, borderRadius: 5 },
 });

@@ -1,20 +1,18 @@
-import Stamp from 'lucide-react-native/icons/stamp';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
 import { ScreenTitle } from '../../components/ScreenTitle';
-import { Sheet } from '../../components/Sheet';
 import { VirtualRowGroup } from '../../components/VirtualRowGroup';
-import { BADGES } from '../../domain/badges/badge';
 import type { CheckIn } from '../../domain/journey/checkIn';
 import { useStores } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/spacing';
 import type { TabScreenProps } from '../routes';
+import { BadgesButton } from './BadgesButton';
 import { CheckInRow } from './checkIns/CheckInRow';
+import { CityVisitsSheet } from './checkIns/CityVisitsSheet';
 import { JourneySummary } from './JourneySummary';
 import { JourneyMap } from './map/JourneyMap';
 
@@ -24,7 +22,7 @@ const PANEL_OVERLAP = radii.sheet;
 export const JourneyScreen = observer(function JourneyScreen({ navigation }: TabScreenProps<'Journey'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { badgeStore, checkInStore, contentStore } = useStores();
+  const { checkInStore, contentStore } = useStores();
   const [openCityId, setOpenCityId] = useState<string | null>(null);
   const { checkIns } = checkInStore;
   const { citiesById } = contentStore;
@@ -54,10 +52,6 @@ export const JourneyScreen = observer(function JourneyScreen({ navigation }: Tab
     [checkInStore, openCheckIn],
   );
 
-  const rowProps = {
-    getKey: (checkIn: CheckIn) => checkIn.id,
-    renderRow: (checkIn: CheckIn) => <CheckInRow checkIn={checkIn} onOpen={openCheckIn} />,
-  };
   return (
     <View style={[styles.screen, { marginLeft: insets.left, marginRight: insets.right }]}>
       {/* If the map fails to render, the list takes its area. */}
@@ -72,30 +66,22 @@ export const JourneyScreen = observer(function JourneyScreen({ navigation }: Tab
         </View>
       </ErrorBoundary>
       <View style={[styles.title, { top: insets.top + spacing.md }]}>
-        <ScreenTitle
-          title="Journey"
-          accessory={
-            <Button
-              label={`${badgeStore.unlockedCount} of ${BADGES.length} badges`}
-              icon={Stamp}
-              tone="surface"
-              isCompact
-              onPress={() => navigation.navigate('Badges')}
-            />
-          }
-        />
+        <ScreenTitle title="Journey" accessory={<BadgesButton />} />
       </View>
       <View style={[styles.panel, checkIns.length > 0 ? styles.listPanel : styles.emptyPanel]}>
         {checkIns.length > 0 ? (
-          <VirtualRowGroup {...rowProps} items={[...checkIns].reverse()} header={<JourneySummary route={route} />} />
+          <VirtualRowGroup
+            items={[...checkIns].reverse()}
+            getKey={checkIn => checkIn.id}
+            renderRow={checkIn => <CheckInRow checkIn={checkIn} onOpen={openCheckIn} />}
+            header={<JourneySummary route={route} />}
+          />
         ) : (
           <JourneySummary route={route} />
         )}
       </View>
       {openCityId !== null && (
-        <Sheet title={contentStore.getCityName(openCityId)} onClose={() => setOpenCityId(null)} isFullHeight>
-          <VirtualRowGroup {...rowProps} items={checkInStore.listCityCheckIns(openCityId).reverse()} />
-        </Sheet>
+        <CityVisitsSheet cityId={openCityId} onOpen={openCheckIn} onClose={() => setOpenCityId(null)} />
       )}
     </View>
   );

@@ -14,12 +14,13 @@ import { formatMoney } from '../../domain/money/formatMoney';
 import { parseAmount } from '../../domain/money/parseAmount';
 import type { Currency } from '../../domain/trip/country';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/spacing';
+import { radii, spacing } from '../../theme/spacing';
 import { getMaxFontScale, typography } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 
 const PRESET_AMOUNTS = ['10', '50', '100', '500'];
-const MAX_LARGE_RESULT_LENGTH = 10;
+const MAX_LARGE_AMOUNT_LENGTH = 5;
+const MAX_LARGE_RESULT_LENGTH = 9;
 const YUAN: Currency = { code: 'CNY', name: 'Chinese Yuan', symbol: '¥' };
 
 export function Converter({ rate, currency }: { rate: ExchangeRate; currency: Currency }) {
@@ -37,8 +38,8 @@ export function Converter({ rate, currency }: { rate: ExchangeRate; currency: Cu
 
   return (
     <>
-      <Column>
-        <Row>
+      <Column gap="xs">
+        <Row gap="md">
           <CurrencyLabel currency={source} />
           <TextInput
             aria-label={`Amount in ${source.code}`}
@@ -50,7 +51,7 @@ export function Converter({ rate, currency }: { rate: ExchangeRate; currency: Cu
             placeholder="0"
             placeholderTextColor={colors.textSecondary}
             maxFontSizeMultiplier={getMaxFontScale('figure')}
-            style={styles.input}
+            style={[styles.input, amountText.length > MAX_LARGE_AMOUNT_LENGTH && styles.longInput]}
           />
         </Row>
         <Row gap="md">
@@ -67,18 +68,17 @@ export function Converter({ rate, currency }: { rate: ExchangeRate; currency: Cu
             <Divider />
           </Column>
         </Row>
-        <Row>
+        <Row canWrap>
           <CurrencyLabel currency={target} />
-          <Column flex={1}>
-            <Text
-              aria-live="polite"
-              variant={resultText.length > MAX_LARGE_RESULT_LENGTH ? 'heading' : 'figure'}
-              color="primary"
-              align="right"
-            >
-              {resultText}
-            </Text>
-          </Column>
+          <Text
+            aria-live="polite"
+            variant={resultText.length > MAX_LARGE_RESULT_LENGTH ? 'heading' : 'figure'}
+            color="primary"
+            align="right"
+            style={styles.result}
+          >
+            {resultText}
+          </Text>
         </Row>
       </Column>
       {parsed.kind === 'invalid' && <Notice message={parsed.message} />}
@@ -106,7 +106,7 @@ function CurrencyLabel({ currency }: { currency: Currency }) {
   return (
     <Column style={{ maxWidth: '40%' }}>
       <Text variant="rowTitle">{currency.code}</Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
         {currency.name}
       </Text>
     </Column>
@@ -117,13 +117,19 @@ const useStyles = createThemedStyles(colors => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    padding: 0,
+    minHeight: 58,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
     fontFamily: typography.figure.fontFamily,
     fontSize: typography.figure.fontSize,
     textAlign: 'right',
     color: colors.text,
+    outlineColor: colors.primary,
   },
+  longInput: { fontSize: typography.heading.fontSize },
+  result: { flexGrow: 1, maxWidth: '100%' },
   preset: {
     alignItems: 'center',
     paddingVertical: spacing.sm,

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { MISSING_RATE_TITLES } from '../../components/liveInfo/missingRateTitles';
+import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -38,9 +39,15 @@ export const ExchangeSection = observer(function ExchangeSection() {
         <>
           <Converter rate={rate} currency={findCurrency(contentStore.guide.currencies, currencyCode)} />
           <Column>
-            <Text variant="caption" color="textSecondary" align="center">
-              {formatRate(rate)}
-            </Text>
+            <Row gap="md" justify="center" canWrap style={{ rowGap: 0 }}>
+              {formatRate(rate)
+                .split(' · ')
+                .map(text => (
+                  <Text key={text} variant="caption" color="textSecondary">
+                    {text}
+                  </Text>
+                ))}
+            </Row>
             <TextButton
               label={rate.source === 'own' ? 'Your own rate · Change' : 'Use my own rate'}
               onPress={editOwnRate}

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { observer } from 'mobx-react-lite';
@@ -44,7 +43,7 @@ export const LiveInfoScreen = observer(function LiveInfoScreen() {
             title={
               <Chip
                 role="button"
-                icon={ChevronDown}
+
                 label={cityName}
                 isSelected={false}
                 onPress={() => setIsChoosingCity(true)}

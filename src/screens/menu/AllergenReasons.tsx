@@ -72,7 +72,7 @@ function ReasonRow({ name, icon, level, ingredientNames, isAvoided }: Reason) {
           ? `From ${formatList(ingredientNames)}`
           : `From ${formatList(ingredientNames, 'or')}, in some kitchens`
       }
-      trailing={<Tag label={WARNING_LABELS[level]} tone={tone} isDashed={level === 'mayContain'} />}
+      value={<Tag label={WARNING_LABELS[level]} tone={tone} isDashed={level === 'mayContain'} />}
     />
   );
 }

@@ -13,31 +13,25 @@ import { Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
-import { buildDishQuestionCards } from '../../domain/cards/buildDishQuestionCards';
 import type { Dish } from '../../domain/menu/dictionary';
 import { useSpeakMandarin } from '../../hooks/useSpeakMandarin';
-import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../routes';
 import { AllergenReasons } from './AllergenReasons';
 import { COURSE_NAMES, CUISINE_NAMES, getSpiceName } from './dishLabels';
 import { IngredientSection } from './IngredientSection';
 import { AddToOrderButton } from './order/AddToOrderButton';
 import { PriceList } from './PriceList';
+import { useShowDishQuestions } from './useShowDishQuestions';
 import { WordByWordText } from './WordByWordText';
 
 const MAX_LARGE_NAME_LENGTH = 8;
 
-export function DishDetailScreen({ navigation, route }: ScreenProps<'DishDetail'>) {
+export function DishDetailScreen({ route }: ScreenProps<'DishDetail'>) {
   const { item } = route.params;
   const { dish } = item;
-  const { preferenceStore, tripStore } = useStores();
+  const showToServer = useShowDishQuestions(item);
   const speakMandarin = useSpeakMandarin();
   const nameZh = dish?.zh ?? item.sourceText;
-
-  function showToServer() {
-    const cards = buildDishQuestionCards(item, tripStore.trip, preferenceStore.preferences.allergyCardOptions);
-    navigation.navigate('ShowCard', { cards });
-  }
 
   const footer = (
     <Row canWrap>

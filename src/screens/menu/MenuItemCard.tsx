@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { StatusBanner } from '../../components/allergens/StatusBanner';
@@ -7,6 +8,7 @@ import { ChineseText } from '../../components/ChineseText';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { Touchable } from '../../components/Touchable';
 import type { Dish } from '../../domain/menu/dictionary';
 import type { MenuItem } from '../../domain/menu/menuItem';
@@ -16,10 +18,12 @@ import { AddToOrderButton } from './order/AddToOrderButton';
 import { PriceList } from './PriceList';
 import { SpiceLevel } from './SpiceLevel';
 import { TranslateButton } from './TranslateButton';
+import { useShowDishQuestions } from './useShowDishQuestions';
 import { WordByWordText } from './WordByWordText';
 
 export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuItem }) {
   const navigation = useNavigation();
+  const showDishQuestions = useShowDishQuestions(item);
   const { dish } = item;
   return (
     <Card isPadded={false}>
@@ -33,15 +37,18 @@ export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuIte
           {dish ? <Text color="textSecondary">{dish.description}</Text> : <WordByWordText words={item.words} />}
         </Column>
       </Touchable>
-      {!dish && (
-        <Column style={styles.translation}>
-          <TranslateButton text={item.sourceText} />
+      <Row align="flex-end" style={styles.footer}>
+        <Column flex={1}>
+          <Row gap="xs" canWrap style={dish && styles.tags}>
+            <AllergenTags ingredients={item.ingredients} />
+          </Row>
+          {!dish && (
+            <Row canWrap style={styles.actions}>
+              <TextButton label="Ask staff" icon={MessageSquareText} onPress={showDishQuestions} />
+              <TranslateButton text={item.sourceText} />
+            </Row>
+          )}
         </Column>
-      )}
-      <Row style={styles.footer}>
-        <Row gap="xs" canWrap style={styles.tags}>
-          <AllergenTags ingredients={item.ingredients} />
-        </Row>
         <AddToOrderButton item={item} appearance="icon" />
       </Row>
     </Card>
@@ -90,7 +97,8 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   name: { flexShrink: 1 },
   chineseName: { rowGap: 0, columnGap: 6 },
-  translation: { paddingHorizontal: spacing.lg },
+  // The margin aligns the first button's icon with the text above it.
+  actions: { rowGap: 0, marginLeft: -spacing.xs },
   footer: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  tags: { flex: 1, paddingVertical: spacing.xs },
+  tags: { paddingVertical: 9 },
 });

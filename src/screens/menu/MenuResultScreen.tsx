@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TopBar } from '../../components/TopBar';
 import { VirtualList } from '../../components/VirtualList';
+import { hasRestrictions } from '../../domain/allergens/formatRestrictions';
 import { getAllergenStatus } from '../../domain/allergens/getAllergenStatus';
 import type { MenuItem } from '../../domain/menu/menuItem';
 import type { AnalyzedScan } from '../../domain/menuScan/analyzeMenuScan';
@@ -20,6 +21,7 @@ import { spacing } from '../../theme/spacing';
 import type { RootStackParamList, ScreenProps } from '../routes';
 import { MenuItemCard } from './MenuItemCard';
 import { MenuPendingScreen } from './MenuPendingScreen';
+import { AllergyNoteCard } from './order/AllergyNoteCard';
 import { OrderBar } from './order/OrderBar';
 import { OtherTextCard } from './OtherTextCard';
 import { ScanPhotoStrip } from './ScanPhotoStrip';
@@ -43,7 +45,7 @@ const EMPTY_MESSAGES: Record<StatusFilter, string> = {
 export const MenuResultScreen = observer(function MenuResultScreen({ route }: ScreenProps<'MenuResult'>) {
   const state = useAnalyzedScan(route.params.scanId);
   return state.status === 'ready' ? (
-    <MenuResult scan={state.scan} {...route.params} />
+    <MenuResult key={route.params.scanId} scan={state.scan} {...route.params} />
   ) : (
     <MenuPendingScreen status={state.status} />
   );
@@ -66,7 +68,10 @@ const MenuResult = observer(function MenuResult({ scan, scanId, failures }: Menu
     }
   }, [failures, hasRedAlert, haptics]);
 
-  const filterOptions = FILTERS.map(({ value, name }) => ({ value, label: `${name} ${groups[value].length}` }));
+  // With nothing to flag, "Flagged 0" would read as an all-clear.
+  const filterOptions = FILTERS.filter(({ value }) => value !== 'flagged' || hasRestrictions(trip)).map(
+    ({ value, name }) => ({ value, label: `${name} ${groups[value].length}` }),
+  );
   return (
     <Screen
       isScrollable={false}
@@ -97,7 +102,12 @@ const MenuResult = observer(function MenuResult({ scan, scanId, failures }: Menu
             {EMPTY_MESSAGES[filter]}
           </Text>
         }
-        ListFooterComponent={<OtherTextCard texts={scan.otherTexts} />}
+        ListFooterComponent={
+          <Column gap="md">
+            <OtherTextCard texts={scan.otherTexts} />
+            <AllergyNoteCard />
+          </Column>
+        }
       />
       <OrderBar />
     </Screen>

@@ -1,7 +1,6 @@
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { countCharacters } from '../../domain/text/createTextSchema';
@@ -38,25 +37,28 @@ export function TranslateButton({ text }: { text: string }) {
     return null;
   }
   if (state.status === 'pending') {
-    return <Text color="textSecondary">Translating…</Text>;
+    return (
+      <Text color="textSecondary" style={styles.message}>
+        Translating…
+      </Text>
+    );
   }
   if (state.status === 'translated') {
-    return <Text>{`Machine translation: ${state.text}`}</Text>;
+    return <Text style={styles.message}>{`Machine translation: ${state.text}`}</Text>;
   }
   return (
-    <Row canWrap style={styles.row}>
+    <>
       <TextButton label="Translate" icon={Languages} onPress={() => requestTranslation(backend.translator)} />
       {state.status === 'failed' && (
         <Text role="alert" variant="caption" color="warning" style={styles.message}>
           {state.text}
         </Text>
       )}
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Lines the button's icon up with the text above it.
-  row: { marginLeft: -spacing.xs, rowGap: 0 },
-  message: { flexShrink: 1 },
+  // A line of its own in the parent's wrapping row, aligned with the button's icon.
+  message: { width: '100%', paddingHorizontal: spacing.xs },
 });

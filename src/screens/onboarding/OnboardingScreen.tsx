@@ -2,6 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
 import { AllergenPicker } from '../../components/allergens/AllergenPicker';
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { TextButton } from '../../components/TextButton';
@@ -72,24 +74,26 @@ export function OnboardingScreen() {
   }
 
   return (
-    <Screen
-      key={stepIndex}
-      topBar={
-        <TopBar
-          title={<StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />}
-          actions={<TextButton label="Skip" onPress={skipRemainingSteps} />}
-        />
-      }
-      footer={
-        <Button
-          label={isLastStep ? 'Finish' : 'Continue'}
-          isDisabled={Fields === TripDateFields && !hasValidDates}
-          onPress={confirmStep}
-        />
-      }
-    >
-      <ScreenTitle title={title} subtitle={subtitle} />
-      <Fields value={draft} onChange={changes => setDraft({ ...draft, ...changes })} />
-    </Screen>
+    <Column key={stepIndex} flex={1}>
+      <Screen
+        topBar={
+          <TopBar
+            title={<StepIndicator stepIndex={stepIndex} stepCount={STEPS.length} />}
+            actions={<TextButton label="Skip" onPress={skipRemainingSteps} />}
+          />
+        }
+        footer={
+          <Button
+            label={isLastStep ? 'Finish' : 'Continue'}
+            isDisabled={Fields === TripDateFields && !hasValidDates}
+            onPress={confirmStep}
+          />
+        }
+      >
+        <ScreenTitle title={title} subtitle={subtitle} />
+        <Fields value={draft} onChange={changes => setDraft({ ...draft, ...changes })} />
+      </Screen>
+      <DoubleTapGuard />
+    </Column>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/BackButton';
+import { ForcedColorScheme } from '../../components/ForcedColorScheme';
 import { IconButton } from '../../components/IconButton';
 import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../hooks/useServices';
@@ -39,35 +40,37 @@ export function CameraLayout({ camera, mode, title, action, onQrCodeRead, onPick
     />
   );
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
-      {status === 'ready' && isFocused && (
-        <View style={StyleSheet.absoluteFill}>
-          <CameraView
-            ref={camera.handleRef}
-            mode={mode}
-            isTorchOn={isTorchOn}
-            onQrCodeRead={onQrCodeRead}
-            onError={camera.reportFailure}
-          />
-        </View>
-      )}
-      <TopBar
-        leading={<BackButton appearance="close" tone="onPhoto" />}
-        title={title}
-        actions={
-          <>
-            {action}
-            {torchButton}
-          </>
-        }
-      />
-      {status === 'denied' || status === 'failed' ? (
-        <CameraUnavailable reason={status} onRetry={camera.restartCamera} onPickPhoto={onPickPhoto} />
-      ) : (
-        <Viewfinder mode={mode} />
-      )}
-      <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.md }]}>{children}</View>
-    </View>
+    <ForcedColorScheme scheme="dark">
+      <View style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+        {status === 'ready' && isFocused && (
+          <View style={StyleSheet.absoluteFill}>
+            <CameraView
+              ref={camera.handleRef}
+              mode={mode}
+              isTorchOn={isTorchOn}
+              onQrCodeRead={onQrCodeRead}
+              onError={camera.reportFailure}
+            />
+          </View>
+        )}
+        <TopBar
+          leading={<BackButton appearance="close" tone="onPhoto" />}
+          title={title}
+          actions={
+            <>
+              {action}
+              {torchButton}
+            </>
+          }
+        />
+        {status === 'denied' || status === 'failed' ? (
+          <CameraUnavailable reason={status} onRetry={camera.restartCamera} onPickPhoto={onPickPhoto} />
+        ) : (
+          <Viewfinder mode={mode} />
+        )}
+        <View style={[styles.controls, { paddingBottom: insets.bottom + spacing.md }]}>{children}</View>
+      </View>
+    </ForcedColorScheme>
   );
 }
 

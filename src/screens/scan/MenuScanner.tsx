@@ -27,36 +27,49 @@ export function MenuScanner({ camera, scanId, modeSwitch }: MenuScannerProps) {
   const styles = useStyles();
   const scanner = useMenuScanner(camera, scanId);
   return (
-    <CameraLayout
-      camera={camera}
-      mode="menu"
-      title={<AllergenButton />}
-      action={
-        <IconButton icon={History} label="History" tone="onPhoto" onPress={() => navigation.navigate('ScanHistory')} />
-      }
-      onPickPhoto={scanner.scanLibraryPhotos}
-    >
-      {modeSwitch}
-      <Row justify="space-around">
-        <IconButton icon={ImageIcon} label="Photos" tone="onFill" isLabelVisible onPress={scanner.scanLibraryPhotos} />
-        <Touchable
-          aria-label="Take photo"
-          disabled={camera.status !== 'ready'}
-          onPress={scanner.scanCameraPhoto}
-          style={styles.shutterRing}
-        >
-          <View style={styles.shutter} />
-        </Touchable>
-        <IconButton
-          icon={Search}
-          label="Search"
-          tone="onFill"
-          isLabelVisible
-          onPress={() => navigation.navigate('Dictionary')}
-        />
-      </Row>
+    <>
+      <CameraLayout
+        camera={camera}
+        mode="menu"
+        title={<AllergenButton />}
+        action={
+          <IconButton
+            icon={History}
+            label="History"
+            tone="onPhoto"
+            onPress={() => navigation.navigate('ScanHistory')}
+          />
+        }
+        onPickPhoto={scanner.scanLibraryPhotos}
+      >
+        {modeSwitch}
+        <Row justify="space-around">
+          <IconButton
+            icon={ImageIcon}
+            label="Photos"
+            tone="onFill"
+            isLabelVisible
+            onPress={scanner.scanLibraryPhotos}
+          />
+          <Touchable
+            aria-label="Take photo"
+            disabled={camera.status !== 'ready'}
+            onPress={scanner.scanCameraPhoto}
+            style={styles.shutterRing}
+          >
+            <View style={styles.shutter} />
+          </Touchable>
+          <IconButton
+            icon={Search}
+            label="Search"
+            tone="onFill"
+            isLabelVisible
+            onPress={() => navigation.navigate('Dictionary')}
+          />
+        </Row>
+      </CameraLayout>
       <ScanStatusSheet state={scanner.state} onClose={scanner.cancelScan} />
-    </CameraLayout>
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
+import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
-import { ForcedColorScheme } from '../../components/ForcedColorScheme';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../routes';
 import { MenuScanner } from './MenuScanner';
 import { QrScanner } from './qr/QrScanner';
@@ -11,21 +12,24 @@ const MODES = [
   { value: 'qr', label: 'QR code' },
 ] as const;
 
-export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
-  const { mode, scanId } = route.params;
+export const ScanScreen = observer(function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
+  const { mode } = route.params;
+  // The scan that pages are added to can be deleted from the history meanwhile.
+  const scanId = useStores().menuScanStore.scans.find(scan => scan.id === route.params.scanId)?.id;
   const camera = useCamera();
   const modeSwitch = scanId === undefined && (
-    <View style={{ alignSelf: 'center', minWidth: 210 }}>
-      <SegmentedControl options={MODES} value={mode} onChange={value => navigation.setParams({ mode: value })} />
+    <View style={{ alignSelf: 'center', width: 220 }}>
+      <SegmentedControl
+        options={MODES}
+        value={mode}
+        maxFontScale={1.4}
+        onChange={value => navigation.setParams({ mode: value })}
+      />
     </View>
   );
-  return (
-    <ForcedColorScheme scheme="dark">
-      {mode === 'menu' ? (
-        <MenuScanner camera={camera} scanId={scanId} modeSwitch={modeSwitch} />
-      ) : (
-        <QrScanner camera={camera} modeSwitch={modeSwitch} onScanMenu={() => navigation.setParams({ mode: 'menu' })} />
-      )}
-    </ForcedColorScheme>
+  return mode === 'menu' ? (
+    <MenuScanner camera={camera} scanId={scanId} modeSwitch={modeSwitch} />
+  ) : (
+    <QrScanner camera={camera} modeSwitch={modeSwitch} onScanMenu={() => navigation.setParams({ mode: 'menu' })} />
   );
-}
+});

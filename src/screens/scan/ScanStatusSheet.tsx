@@ -52,7 +52,7 @@ export function ScanStatusSheet({ state, onClose }: { state: MenuScannerState; o
       return (
         <Sheet title={FAILURE_TEXTS[state.reason].title} onClose={onClose}>
           <Text color="textSecondary">{FAILURE_TEXTS[state.reason].message}</Text>
-          <Button label="Back to the camera" onPress={onClose} />
+          <Button label="Try again" onPress={onClose} />
         </Sheet>
       );
   }

@@ -23,7 +23,7 @@ export function Viewfinder({ mode }: { mode: keyof typeof HINTS }) {
         ))}
       </View>
       <View style={styles.hint}>
-        <Text variant="label" color="onFill" align="center">
+        <Text variant="label" color="onFill" align="center" maxFontSizeMultiplier={1.3}>
           {HINTS[mode]}
         </Text>
       </View>

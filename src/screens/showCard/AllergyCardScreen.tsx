@@ -2,8 +2,10 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { AllergySubjectControl } from '../../components/allergens/AllergySubjectControl';
 import { SpotIllustration } from '../../components/art/SpotIllustration';
 import { Button } from '../../components/Button';
+import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
@@ -16,7 +18,13 @@ import { CardFullView } from './CardFullView';
 export const AllergyCardScreen = observer(function AllergyCardScreen({ navigation }: ScreenProps<'AllergyCard'>) {
   const { preferenceStore, tripStore } = useStores();
   const [isEditing, setIsEditing] = useState(false);
+
   const card = buildAllergyCard(tripStore.trip, preferenceStore.preferences.allergyCardOptions);
+  function editAllergens() {
+    setIsEditing(false);
+    navigation.navigate('EditAllergens');
+  }
+
   if (!card) {
     return (
       <Screen>
@@ -34,16 +42,16 @@ export const AllergyCardScreen = observer(function AllergyCardScreen({ navigatio
     <>
       <CardFullView
         cards={[card]}
+        title={
+          <Column style={{ alignSelf: 'stretch' }}>
+            <AllergySubjectControl />
+          </Column>
+        }
         renderAction={() => (
           <IconButton icon={SlidersHorizontal} label="Card options" tone="muted" onPress={() => setIsEditing(true)} />
         )}
       />
-      {isEditing && (
-        <AllergyOptionsSheet
-          onEditAllergens={() => navigation.replace('EditAllergens')}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {isEditing && <AllergyOptionsSheet onEditAllergens={editAllergens} onClose={() => setIsEditing(false)} />}
     </>
   );
 });

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { AllergySubjectControl } from '../../components/allergens/AllergySubjectControl';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { ListRow } from '../../components/ListRow';
@@ -6,14 +7,9 @@ import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { formatRestrictions } from '../../domain/allergens/formatRestrictions';
-import type { AllergyCardOptions } from '../../domain/cards/allergyCardOptions';
+import { useAllergyCardOptions } from '../../hooks/useAllergyCardOptions';
 import { useStores } from '../../hooks/useStores';
-import { useWrite } from '../../hooks/useWrite';
 
-const SUBJECTS = [
-  { value: 'me', label: 'Me' },
-  { value: 'child', label: 'My child' },
-] as const;
 const SEVERITIES = [
   { value: 'severe', label: 'Severe' },
   { value: 'mild', label: 'Mild' },
@@ -28,15 +24,12 @@ export const AllergyOptionsSheet = observer(function AllergyOptionsSheet({
   onEditAllergens,
   onClose,
 }: AllergyOptionsSheetProps) {
-  const { preferenceStore, tripStore } = useStores();
-  const options = preferenceStore.preferences.allergyCardOptions;
-  const saveOptions = useWrite((changes: Partial<AllergyCardOptions>) =>
-    preferenceStore.savePreference('allergyCardOptions', { ...options, ...changes }),
-  );
+  const { tripStore } = useStores();
+  const [options, saveOptions] = useAllergyCardOptions();
   return (
     <Sheet title="Card options" onClose={onClose}>
       <Field label="Who is it for?">
-        <SegmentedControl options={SUBJECTS} value={options.subject} onChange={subject => saveOptions({ subject })} />
+        <AllergySubjectControl />
       </Field>
       <Field label="How serious is the allergy?">
         <SegmentedControl

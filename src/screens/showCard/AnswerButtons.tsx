@@ -1,11 +1,6 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { ChineseText } from '../../components/ChineseText';
 import { Column } from '../../components/Column';
-import { Grid } from '../../components/Grid';
-import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { ANSWER_SETS, type Answer, type AnswerSetId } from '../../domain/cards/answerSets';
@@ -14,57 +9,60 @@ import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/spacing';
 
-/** The other person taps an answer in Chinese, and its meaning takes the buttons' place in English. */
-export function AnswerButtons({ answerSetId }: { answerSetId: AnswerSetId }) {
+/** The reader is not the phone's owner, and the three buttons must fit one row. */
+const MAX_FONT_SCALE = 1.25;
+
+interface AnswerButtonsProps {
+  answerSetId: AnswerSetId;
+  prompt: string;
+  chosenAnswer: Answer | undefined;
+  onAnswer: (answer: Answer) => void;
+}
+
+/** The answers in Chinese, for the other person to tap. */
+export function AnswerButtons({ answerSetId, prompt, chosenAnswer, onAnswer }: AnswerButtonsProps) {
   const styles = useStyles();
   const { haptics } = useServices();
-  const [chosenAnswer, setChosenAnswer] = useState<Answer | null>(null);
   useAnnouncement(chosenAnswer?.meaning);
 
   function chooseAnswer(answer: Answer) {
     haptics.playEffect(answer.severity === 'danger' ? 'alert' : 'tick');
-    setChosenAnswer(answer);
+    onAnswer(answer);
   }
 
-  if (chosenAnswer) {
-    const { zh, en, meaning, severity } = chosenAnswer;
-    const appearance =
-      severity === 'neutral'
-        ? ({ icon: MessageCircle, tone: 'muted' } as const)
-        : { icon: TriangleAlert, tone: severity };
-    return (
-      <Notice {...appearance} title={`${zh} · ${en}`} message={meaning}>
-        <Button label="Ask again" tone="surface" isCompact onPress={() => setChosenAnswer(null)} />
-      </Notice>
-    );
-  }
   return (
     <Column gap="sm">
-      <Text variant="caption" color="textSecondary">
-        请点选 · Let them tap an answer
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {prompt}
       </Text>
-      <Grid columnCount={3} gap="sm">
+      <Row align="stretch">
         {ANSWER_SETS[answerSetId].map(answer => (
-          <Touchable key={answer.zh} onPress={() => chooseAnswer(answer)} style={styles.answer}>
-            <ChineseText variant="heading" maxFontSizeMultiplier={1.5}>
+          <Touchable
+            key={answer.zh}
+            onPress={() => chooseAnswer(answer)}
+            style={[styles.answer, answer === chosenAnswer && styles.chosenAnswer]}
+          >
+            <ChineseText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {answer.zh}
             </ChineseText>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {answer.en}
             </Text>
           </Touchable>
         ))}
-      </Grid>
+      </Row>
     </Column>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   answer: {
+    flex: 1,
     alignItems: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
     borderWidth: 1.5,
     borderColor: colors.border,
   },
+  chosenAnswer: { borderColor: colors.text, backgroundColor: colors.surfaceMuted },
 }));

@@ -19,7 +19,7 @@ export const MedicalCardScreen = observer(function MedicalCardScreen({ navigatio
     <CardFullView
       cards={[card]}
       renderAction={() => (
-        <IconButton icon={Pencil} label="Edit" tone="muted" onPress={() => navigation.replace('EditMedicalProfile')} />
+        <IconButton icon={Pencil} label="Edit" tone="muted" onPress={() => navigation.navigate('EditMedicalProfile')} />
       )}
     />
   ) : (

@@ -4,11 +4,9 @@ import type { ScreenProps } from '../routes';
 import { CardFullView } from './CardFullView';
 
 export function ShowCardScreen({ navigation, route }: ScreenProps<'ShowCard'>) {
-  const { cards, initialIndex } = route.params;
   return (
     <CardFullView
-      cards={cards}
-      initialIndex={initialIndex}
+      {...route.params}
       renderAction={({ id }) =>
         id !== undefined && (
           <IconButton

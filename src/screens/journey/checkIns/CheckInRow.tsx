@@ -13,10 +13,12 @@ import { radii } from '../../../theme/spacing';
 
 interface CheckInRowProps {
   checkIn: CheckIn;
+  /** For a list of one city's check-ins. */
+  isTitledByDate?: boolean;
   onOpen: (checkIn: CheckIn) => void;
 }
 
-export const CheckInRow = observer(function CheckInRow({ checkIn, onOpen }: CheckInRowProps) {
+export const CheckInRow = observer(function CheckInRow({ checkIn, isTitledByDate, onOpen }: CheckInRowProps) {
   const styles = useStyles();
   const { photoStorage } = useServices();
   const { contentStore } = useStores();
@@ -37,14 +39,18 @@ export const CheckInRow = observer(function CheckInRow({ checkIn, onOpen }: Chec
     ) : (
       <Photo uri={photoStorage.getPhotoUri(coverFileName)} label="Cover photo" style={styles.thumbnail} />
     );
+  const subtitle = [!isTitledByDate && formatDate(checkIn.date, 'short'), checkIn.note].filter(Boolean).join(' · ');
+
   return (
     <ListRow
       leading={thumbnail}
-      title={contentStore.getCityName(checkIn.cityId)}
+      title={isTitledByDate ? formatDate(checkIn.date, 'full') : contentStore.getCityName(checkIn.cityId)}
       subtitle={
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {[formatDate(checkIn.date, 'short'), checkIn.note].filter(Boolean).join(' · ')}
-        </Text>
+        subtitle === '' ? undefined : (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )
       }
       onPress={() => onOpen(checkIn)}
     />

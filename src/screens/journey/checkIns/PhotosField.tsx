@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
 import { Field } from '../../../components/form/Field';
 import { Grid } from '../../../components/Grid';
 import { IconButton } from '../../../components/IconButton';
@@ -48,29 +49,33 @@ export function PhotosField({ control }: { control: Control<CheckInFormValues> }
       error={picked.fieldState.error?.message}
       hint="Copied into the app without their location."
     >
-      <Grid columnCount={3} gap="sm">
-        {photos.map(({ field, value, uri }, index) => (
-          <View key={value}>
-            <Photo uri={uri} label={`Photo ${index + 1}`} style={styles.photo} />
-            <View style={styles.removeButton}>
-              <IconButton
-                icon={X}
-                label={`Remove photo ${index + 1}`}
-                tone="onPhoto"
-                onPress={() => field.onChange(field.value.filter(other => other !== value))}
-              />
-            </View>
-          </View>
-        ))}
-      </Grid>
-      {isDenied && (
-        <Notice message="Photo access is off, so this check-in is saved without new photos.">
-          <Button label="Open Settings" tone="surface" isCompact onPress={openAppSettings} />
-        </Notice>
-      )}
-      {photos.length < MAX_PHOTO_COUNT && (
-        <Button label="Add photos" icon={ImagePlus} tone="primary" onPress={() => void addPhotos()} />
-      )}
+      <Column gap="sm">
+        {photos.length > 0 && (
+          <Grid columnCount={3} gap="sm">
+            {photos.map(({ field, value, uri }, index) => (
+              <View key={value}>
+                <Photo uri={uri} label={`Photo ${index + 1}`} style={styles.photo} />
+                <View style={styles.removeButton}>
+                  <IconButton
+                    icon={X}
+                    label={`Remove photo ${index + 1}`}
+                    tone="onPhoto"
+                    onPress={() => field.onChange(field.value.filter(other => other !== value))}
+                  />
+                </View>
+              </View>
+            ))}
+          </Grid>
+        )}
+        {isDenied && (
+          <Notice message="Photo access is off, so this check-in is saved without new photos.">
+            <Button label="Open Settings" tone="surface" isCompact onPress={openAppSettings} />
+          </Notice>
+        )}
+        {photos.length < MAX_PHOTO_COUNT && (
+          <Button label="Add photos" icon={ImagePlus} tone="primary" onPress={() => void addPhotos()} />
+        )}
+      </Column>
     </Field>
   );
 }

@@ -1,6 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { Chip } from '../../../components/Chip';
@@ -30,14 +28,14 @@ export const DishFilterChips = observer(function DishFilterChips({ filters, onCh
       <ChipScroller>
         <Chip
           role="button"
-          icon={MapPin}
+
           label={cuisine ? CUISINE_NAMES[cuisine] : 'Cuisine'}
           isSelected={cuisine !== null}
           onPress={() => setOpenSheet('cuisine')}
         />
         <Chip
           role="button"
-          icon={Utensils}
+
           label={course ? COURSE_NAMES[course] : 'Course'}
           isSelected={course !== null}
           onPress={() => setOpenSheet('course')}

@@ -43,6 +43,7 @@ export function PasteMenuScreen({ navigation, route }: ScreenProps<'PasteMenu'>)
         placeholder="宫保鸡丁 38元"
         autoCorrect={false}
         multiline
+        style={{ minHeight: 200 }}
       />
       <Button label="Paste copied text" icon={ClipboardPaste} tone="primary" onPress={appendClipboard} />
     </FormScreen>

@@ -19,9 +19,10 @@ export const OrderBar = observer(function OrderBar() {
         <Text
           variant="rowTitle"
           color="onPrimary"
+          maxFontSizeMultiplier={1.4}
           style={styles.label}
         >{`Show order · ${formatCount(total.dishCount, 'dish', 'dishes')}`}</Text>
-        <Text variant="rowTitle" color="onPrimary">
+        <Text variant="rowTitle" color="onPrimary" maxFontSizeMultiplier={1.4}>
           {formatOrderTotal(total)}
         </Text>
       </Touchable>
@@ -37,6 +38,8 @@ const useStyles = createThemedStyles(colors => ({
     marginHorizontal: spacing.lg,
     marginVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    gap: spacing.sm,
     borderRadius: radii.button,
     backgroundColor: colors.primary,
   },

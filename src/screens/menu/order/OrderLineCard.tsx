@@ -33,24 +33,24 @@ export const OrderLineCard = memo(function OrderLineCard({
   return (
     <Card isPadded={false}>
       <StatusBanner item={{ ingredients, matchType: line.matchType }} />
-      <Column gap="xs" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
-        <Row align="flex-start">
-          <Column flex={1}>
-            <Text variant="rowTitle">{name}</Text>
-            <ChineseText color="textSecondary">{line.nameZh}</ChineseText>
-          </Column>
+      <Column gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
+        <Column>
+          <Text variant="rowTitle">{name}</Text>
+          <ChineseText color="textSecondary">{line.nameZh}</ChineseText>
+        </Column>
+        <Row justify="space-between">
+          <Row gap="md">
+            <IconButton icon={Minus} label={`One fewer: ${name}`} tone="muted" onPress={() => changeQuantity(-1)} />
+            <Text variant="rowTitle">{line.quantity}</Text>
+            <IconButton
+              icon={Plus}
+              label={`One more: ${name}`}
+              tone="primary"
+              isDisabled={line.quantity >= MAX_QUANTITY}
+              onPress={() => changeQuantity(1)}
+            />
+          </Row>
           {line.price && <PriceList prices={[line.price]} />}
-        </Row>
-        <Row gap="md" justify="flex-end">
-          <IconButton icon={Minus} label={`One fewer: ${name}`} tone="muted" onPress={() => changeQuantity(-1)} />
-          <Text variant="rowTitle">{line.quantity}</Text>
-          <IconButton
-            icon={Plus}
-            label={`One more: ${name}`}
-            tone="primary"
-            isDisabled={line.quantity >= MAX_QUANTITY}
-            onPress={() => changeQuantity(1)}
-          />
         </Row>
       </Column>
     </Card>

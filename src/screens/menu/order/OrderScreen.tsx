@@ -1,29 +1,30 @@
-import Copy from 'lucide-react-native/icons/copy';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Soup from 'lucide-react-native/icons/soup';
 import { observer } from 'mobx-react-lite';
 import { SpotIllustration } from '../../../components/art/SpotIllustration';
 import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Column';
 import { DeleteButton } from '../../../components/DeleteButton';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { ScreenTitle } from '../../../components/ScreenTitle';
 import { TopBar } from '../../../components/TopBar';
+import { VirtualList } from '../../../components/VirtualList';
 import { buildAllergyNote } from '../../../domain/cards/buildAllergyNote';
 import { buildOrderCard } from '../../../domain/order/buildOrderCard';
-import { useCopyText } from '../../../hooks/useCopyText';
 import { useStores } from '../../../hooks/useStores';
+import { spacing } from '../../../theme/spacing';
 import type { ScreenProps } from '../../routes';
 import { MenuPendingScreen } from '../MenuPendingScreen';
+import { AllergyNoteCard } from './AllergyNoteCard';
 import { OrderLineCard } from './OrderLineCard';
 import { OrderTotalRow } from './OrderTotalRow';
 
 export const OrderScreen = observer(function OrderScreen({ navigation }: ScreenProps<'Order'>) {
   const { contentStore, orderStore, preferenceStore, tripStore } = useStores();
-  const copyText = useCopyText();
+
   const { dictionary } = contentStore;
   const { lines, total } = orderStore;
   if (dictionary.status !== 'ready') {
@@ -55,24 +56,27 @@ export const OrderScreen = observer(function OrderScreen({ navigation }: ScreenP
   );
   return (
     <Screen
+      isScrollable={false}
       topBar={<TopBar actions={clearButton} />}
       footer={<Button label="Show to server" icon={MessageSquareText} onPress={showOrder} />}
     >
-      <ScreenTitle title="Your order" />
-      {lines.map(line => (
-        <OrderLineCard key={line.id} line={line} menuIndex={dictionary.menuIndex} />
-      ))}
-      <RowGroup>
-        <OrderTotalRow total={total} />
-        {allergyNote && (
-          <ListRow
-            title="Copy allergy note"
-            subtitle={`For the remarks field (备注) of a WeChat order.\n${allergyNote.zh}`}
-            trailing={<IconTile icon={Copy} size={44} isRound />}
-            onPress={() => copyText(allergyNote.zh)}
-          />
-        )}
-      </RowGroup>
+      <VirtualList
+        data={lines}
+        keyExtractor={line => line.id}
+        renderItem={({ item }) => <OrderLineCard line={item} menuIndex={dictionary.menuIndex} />}
+        contentContainerStyle={{ gap: spacing.md }}
+        ListHeaderComponent={
+          <Column gap="md">
+            <ScreenTitle title="Your order" />
+            <RowGroup>
+              <OrderTotalRow total={total} />
+            </RowGroup>
+          </Column>
+        }
+        ListFooterComponent={<AllergyNoteCard />}
+      />
+      {/* When a line is removed, the next line's buttons take its place. */}
+      <DoubleTapGuard key={lines.length} />
     </Screen>
   );
 });

@@ -15,7 +15,7 @@ export function OrderTotalRow({ total }: { total: OrderTotal }) {
     <ListRow
       title="Total"
       subtitle={total.unpricedLineCount > 0 ? unpricedText : 'From the prices as they were read'}
-      trailing={
+      value={
         <Column align="flex-end">
           <Text variant="heading">{totalText}</Text>
           <HomeCurrencyAmount cnyAmount={total.amount} />

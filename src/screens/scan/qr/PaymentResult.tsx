@@ -1,10 +1,9 @@
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard';
 import { Icon } from '../../../components/Icon';
-import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
@@ -40,7 +39,6 @@ export function PaymentResult({ code }: { code: PaymentCode }) {
       <Notice icon={TriangleAlert} {...(code.isCustomerCode ? CUSTOMER_WARNING : MERCHANT_WARNING)} />
       <RowGroup>
         <ListRow
-          leading={<IconTile icon={Wallet} tone="warning" />}
           title={wallet?.en ?? 'Works with several wallets'}
           subtitle={wallet?.zh}
           action={
@@ -55,7 +53,9 @@ export function PaymentResult({ code }: { code: PaymentCode }) {
           <ListRow title={code.maskedText} trailing={<Icon icon={Lock} color="textSecondary" />} />
         )}
       </RowGroup>
-      {!isConfirmed && (
+      {isConfirmed ? (
+        <DoubleTapGuard />
+      ) : (
         <Button
           label={`I understand, show copy${openUrl === null ? '' : ' and open'}`}
           tone="primary"

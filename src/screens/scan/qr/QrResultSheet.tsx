@@ -1,4 +1,12 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Link from 'lucide-react-native/icons/link';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Type from 'lucide-react-native/icons/type';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wifi from 'lucide-react-native/icons/wifi';
 import { Button } from '../../../components/Button';
+import type { IconComponent } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
 import { Notice } from '../../../components/Notice';
 import { Pager } from '../../../components/Pager';
 import { RowGroup } from '../../../components/RowGroup';
@@ -6,18 +14,19 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { QrCode } from '../../../domain/qr/qrCode';
 import { usePageIndex } from '../../../hooks/usePageIndex';
+import type { Tone } from '../../../theme/tones';
 import { CopyRow } from './CopyRow';
 import { LinkResult } from './LinkResult';
 import { PaymentResult } from './PaymentResult';
 import { ScreenshotRoute } from './ScreenshotRoute';
 
-const TITLES: Record<QrCode['kind'], string> = {
-  payment: 'Payment code',
-  transit: 'Transit code',
-  url: 'Menu or web link',
-  wifi: 'Wi-Fi network',
-  text: 'Text',
-  unknown: 'Unknown code',
+const HEADERS: Record<QrCode['kind'], { title: string; icon: IconComponent; tone: Tone }> = {
+  payment: { title: 'Payment code', icon: Wallet, tone: 'warning' },
+  transit: { title: 'Transit code', icon: TrainFront, tone: 'primary' },
+  url: { title: 'Menu or web link', icon: Link, tone: 'primary' },
+  wifi: { title: 'Wi-Fi network', icon: Wifi, tone: 'primary' },
+  text: { title: 'Text', icon: Type, tone: 'neutral' },
+  unknown: { title: 'Unknown code', icon: CircleQuestionMark, tone: 'neutral' },
 };
 
 interface QrResultSheetProps {
@@ -29,14 +38,17 @@ interface QrResultSheetProps {
 export function QrResultSheet({ codes, onScanMenu, onClose }: QrResultSheetProps) {
   const [index, stepIndex] = usePageIndex(0, codes.length);
   const code = codes[index];
+  if (!code) {
+    return null;
+  }
+
+  const { title, icon, tone } = HEADERS[code.kind];
   return (
-    code && (
-      <Sheet title={TITLES[code.kind]} onClose={onClose}>
-        <Pager index={index} count={codes.length} onStep={stepIndex} />
-        <QrResult key={index} code={code} onScanMenu={onScanMenu} />
-        <Button label="Scan another code" onPress={onClose} />
-      </Sheet>
-    )
+    <Sheet title={title} leading={<IconTile icon={icon} tone={tone} size={44} />} onClose={onClose}>
+      <Pager index={index} count={codes.length} onStep={stepIndex} />
+      <QrResult key={index} code={code} onScanMenu={onScanMenu} />
+      <Button label="Scan another code" onPress={onClose} />
+    </Sheet>
   );
 }
 

@@ -20,12 +20,14 @@ interface QrScannerProps {
 export function QrScanner({ camera, modeSwitch, onScanMenu }: QrScannerProps) {
   const { state, acceptLivePayload, scanLibraryPhoto, showHelp, resumeScanning } = useQrScanner();
   return (
-    <CameraLayout camera={camera} mode="qr" onQrCodeRead={acceptLivePayload} onPickPhoto={scanLibraryPhoto}>
-      {modeSwitch}
-      <Row justify="space-evenly">
-        <IconButton icon={ImageIcon} label="Photos" tone="onFill" isLabelVisible onPress={scanLibraryPhoto} />
-        <IconButton icon={CircleQuestionMark} label="Not scanning?" tone="onFill" isLabelVisible onPress={showHelp} />
-      </Row>
+    <>
+      <CameraLayout camera={camera} mode="qr" onQrCodeRead={acceptLivePayload} onPickPhoto={scanLibraryPhoto}>
+        {modeSwitch}
+        <Row justify="space-evenly">
+          <IconButton icon={ImageIcon} label="Photos" tone="onFill" isLabelVisible onPress={scanLibraryPhoto} />
+          <IconButton icon={CircleQuestionMark} label="Not scanning?" tone="onFill" isLabelVisible onPress={showHelp} />
+        </Row>
+      </CameraLayout>
       {state.status === 'decoded' && (
         <QrResultSheet codes={state.codes} onScanMenu={onScanMenu} onClose={resumeScanning} />
       )}
@@ -38,6 +40,6 @@ export function QrScanner({ camera, modeSwitch, onScanMenu }: QrScannerProps) {
           <ScreenshotRoute appName="WeChat" onScanMenu={onScanMenu} />
         </Sheet>
       )}
-    </CameraLayout>
+    </>
   );
 }

@@ -3,8 +3,8 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
-import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme/spacing';
 
 /** How to bring a menu that opens only in another app into Menu Scan. */
 export function ScreenshotRoute({ appName, onScanMenu }: { appName: string; onScanMenu: () => void }) {
@@ -17,7 +17,9 @@ export function ScreenshotRoute({ appName, onScanMenu }: { appName: string; onSc
     <Card>
       {steps.map((step, index) => (
         <Row key={step} gap="md">
-          <Tag label={String(index + 1)} tone="primary" />
+          <Text variant="heading" color="primary" align="center" style={{ minWidth: spacing.xl }}>
+            {index + 1}
+          </Text>
           <Column flex={1}>
             <Text>{step}</Text>
           </Column>
