@@ -3,8 +3,9 @@ import { listSeriousViolations } from '../support/listSeriousViolations';
 
 const LAYOUT_DELAY_MS = 250;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
 
-/** Writes the screen in light and dark, and checks both with axe. A dense screen is also written at 320 × 568. */
+/** Writes the screen in light and dark, and checks both with axe. A dense screen is also written small and large. */
 export async function captureScreen(page: Page, name: string, { isDense = false, isPaused = false } = {}) {
   const viewport = page.viewportSize()!;
   const session = await page.context().newCDPSession(page);
@@ -21,6 +22,8 @@ export async function captureScreen(page: Page, name: string, { isDense = false,
     }
   }
   if (isDense) {
+    await page.setViewportSize(LARGE_VIEWPORT);
+    await writeScreenshot(page, `large/${name}`);
     await setInsets({ top: 20 });
     await page.setViewportSize(SMALL_VIEWPORT);
     await writeScreenshot(page, `small/${name}`);

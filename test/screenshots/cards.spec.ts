@@ -1,3 +1,4 @@
+import { ALLERGEN_NAMES } from '../../src/domain/allergens/allergen';
 import { clickControl, fillField, openPreview, test } from '../support/previewTest';
 import { captureScreen } from './captureScreen';
 
@@ -16,6 +17,7 @@ test('phrases', async ({ page }) => {
   await clickControl(page, 'Not sure');
   await clickControl(page, 'Speak');
   await captureScreen(page, 'card-answered-no-voice');
+  await page.getByText('no Mandarin voice').waitFor({ state: 'hidden' });
   await clickControl(page, 'Edit');
   await fillField(page, 'Chinese', '请'.repeat(201));
   await clickControl(page, 'Save as my card');
@@ -33,6 +35,16 @@ test('allergy card', async ({ page }) => {
   await captureScreen(page, 'allergy-card', { isDense: true });
   await clickControl(page, 'Card options');
   await captureScreen(page, 'allergy-card-options');
+  await clickControl(page, 'Allergens and diet');
+  for (const { en } of Object.values(ALLERGEN_NAMES)) {
+    await page.getByRole('checkbox', { name: en, exact: true }).check();
+  }
+  await captureScreen(page, 'settings-allergens-all');
+  await clickControl(page, 'Save');
+  await captureScreen(page, 'allergy-card-all-allergens', { isDense: true });
+  await clickControl(page, 'Close');
+  await clickControl(page, 'Dishes');
+  await captureScreen(page, 'dictionary-all-allergens');
 });
 
 test('new address', async ({ page }) => {
@@ -77,4 +89,31 @@ test('longest card', async ({ page }) => {
   await clickControl(page, 'Rotate');
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
   await captureScreen(page, 'driver-mode-long-text');
+});
+
+test('many addresses with long names', async ({ page }) => {
+  await openPreview(page, { sample: 'travelling' });
+  await clickControl(page, 'Addresses');
+  for (const type of ['Other', 'Restaurant', 'Office']) {
+    await clickControl(page, 'New address');
+    await fillField(page, 'Chinese name', '上海张江高科技园区国际会议中心东区第三接待大厅');
+    await fillField(
+      page,
+      'Chinese address',
+      '上海市浦东新区张江高科技园区科苑路1500号东区3号楼28层2801室（近祖冲之路，地铁2号线5号口）',
+    );
+    await clickControl(page, type, 'radio');
+    await fillField(
+      page,
+      'English name',
+      'Zhangjiang Hi-Tech Park International Conference Centre, East Reception Hall',
+    );
+    await clickControl(page, 'Save');
+  }
+  await captureScreen(page, 'addresses-many', { isDense: true });
+  await clickControl(page, 'Zhangjiang');
+  await captureScreen(page, 'address-detail-long-name');
+  await clickControl(page, 'Show to driver');
+  await page.setViewportSize(LANDSCAPE_VIEWPORT);
+  await captureScreen(page, 'driver-mode-long-address');
 });

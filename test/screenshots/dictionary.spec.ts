@@ -31,10 +31,32 @@ test('pasted menu and order', async ({ page }) => {
   await captureScreen(page, 'scan-result-prices', { isDense: true });
   await clickControl(page, 'Show order');
   await captureScreen(page, 'order', { isDense: true });
+  await clickControl(page, 'Copy allergy note');
+  await captureScreen(page, 'order-allergy-note');
   await clickControl(page, 'Show to server');
   await captureScreen(page, 'order-card');
   await clickControl(page, 'Close');
   await clickControl(page, 'Delete order');
   await clickControl(page, 'Yes, delete');
   await captureScreen(page, 'order-empty');
+});
+
+test('approximate, unknown and long names', async ({ page }) => {
+  await clickControl(page, 'Paste menu text');
+  await fillField(
+    page,
+    'Menu text',
+    '水者肉片 48元\n月下独酌 32元\n招牌秘制香辣孜然洋葱青椒土豆炒鱿鱼须盖浇饭 1288元\n电话 021-55500100',
+  );
+  await clickControl(page, 'Read this menu');
+  await waitForText(page, 'Approximate match');
+  await captureScreen(page, 'scan-result-approximate');
+  await clickControl(page, 'Translate');
+  await clickControl(page, 'Other text');
+  await captureScreen(page, 'scan-result-unmatched', { isDense: true });
+  await clickControl(page, 'Not in dictionary');
+  await captureScreen(page, 'dish-detail-long-name', { isDense: true });
+  await clickControl(page, /^Back$/);
+  await clickControl(page, 'Approximate match');
+  await captureScreen(page, 'dish-detail-approximate');
 });

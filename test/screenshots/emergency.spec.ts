@@ -1,4 +1,4 @@
-import { clickControl, openPreview, test } from '../support/previewTest';
+import { clickControl, fillField, openPreview, test } from '../support/previewTest';
 import { captureScreen } from './captureScreen';
 
 test.beforeEach(async ({ page }) => {
@@ -36,4 +36,15 @@ test('guides', async ({ page }) => {
   await captureScreen(page, 'medical-card-form');
   await clickControl(page, 'Save');
   await captureScreen(page, 'medical-card');
+});
+
+test('many contacts', async ({ page }) => {
+  for (const name of ['British Consulate-General Shanghai, consular emergencies', 'Mum', 'Li Wei', 'Tour guide']) {
+    await clickControl(page, /^Add$/);
+    await fillField(page, 'Name', name);
+    await fillField(page, 'Phone', '+44 20 7946 0100');
+    await clickControl(page, 'Save');
+  }
+  await page.getByText('Immigration line').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'emergency-contacts-many', { isDense: true });
 });

@@ -20,6 +20,12 @@ test('first check-in', async ({ page }) => {
   await captureScreen(page, 'check-in-detail');
   await clickControl(page, 'Photo 1');
   await captureScreen(page, 'check-in-photo');
+
+  await page.evaluate(() => void indexedDB.deleteDatabase('keyval-store'));
+  await openPreview(page);
+  await clickControl(page, 'Journey', 'tab');
+  await clickControl(page, 'Pin 1');
+  await captureScreen(page, 'check-in-photos-missing');
 });
 
 test('journey and badges', async ({ page }) => {
@@ -42,4 +48,6 @@ test('500 check-ins', async ({ page }) => {
   await openPreview(page, { sample: 'large' });
   await clickControl(page, 'Journey', 'tab');
   await captureScreen(page, 'journey-many');
+  await clickControl(page, /^Pin.*Beijing/);
+  await captureScreen(page, 'journey-repeat-visits');
 });

@@ -30,3 +30,16 @@ test('live info never loaded', async ({ page }) => {
   await clickControl(page, 'Convert');
   await captureScreen(page, 'live-info-no-backend');
 });
+
+test('no air quality reading', async ({ page }) => {
+  await page.route('**/live-info*', async route => {
+    const liveInfo = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...liveInfo, aqi: null, tempC: -12, code: 'snow' } });
+  });
+  await openPreview(page, { sample: 'travelling' });
+  await waitForText(page, '-12°');
+  await captureScreen(page, 'home-no-air-quality');
+  await clickControl(page, 'Convert');
+  await fillField(page, 'Amount in CNY', '12,345,678.90');
+  await captureScreen(page, 'live-info-no-air-quality', { isDense: true });
+});

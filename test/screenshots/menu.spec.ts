@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { clickControl, openPreview, pickFiles, test, waitForText } from '../support/previewTest';
 import { captureScreen } from './captureScreen';
 
@@ -13,17 +14,43 @@ test('menu scan', async ({ page }) => {
   await clickControl(page, 'On the photo: Kung Pao');
   await captureScreen(page, 'dish-detail', { isDense: true });
   await clickControl(page, 'Show to server');
-  await captureScreen(page, 'dish-question-card');
+  await captureScreen(page, 'dish-question-card', { isDense: true });
+  await clickControl(page, /^有/);
+  await captureScreen(page, 'dish-question-next', { isDense: true });
+  await clickControl(page, 'Next question');
+  await clickControl(page, /^没有/);
+  await captureScreen(page, 'dish-question-answers');
   await clickControl(page, 'Close');
   await clickControl(page, 'Back');
   await clickControl(page, 'Close');
-  await clickControl(page, 'Unknown', 'tab');
-  await clickControl(page, 'Translate');
-  await clickControl(page, 'Other text');
-  await captureScreen(page, 'scan-result-unmatched', { isDense: true });
+
   await clickControl(page, 'Search dictionary');
   await clickControl(page, 'Scanned menus');
   await captureScreen(page, 'scan-history');
+  await clickControl(page, 'Delete the scan');
+  await clickControl(page, 'Yes, delete');
+  await clickControl(page, /^Back$/);
+  await clickControl(page, /^Back$/);
+  await captureScreen(page, 'scan-deleted');
+});
+
+test('several photos and no allergens', async ({ page }) => {
+  await openPreview(page);
+  await clickControl(page, 'Skip for now');
+  await clickControl(page, 'Scan menu');
+  const blankPhoto = {
+    name: 'blank.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot({ clip: { x: 0, y: 0, width: 8, height: 8 } }),
+  };
+  const menuPhoto = { name: 'menu.jpg', mimeType: 'image/jpeg', buffer: await readFile('dev/samples/menu.jpg') };
+  await pickFiles(page, 'Photos', blankPhoto);
+  await waitForText(page, 'No text found');
+  await captureScreen(page, 'scan-no-text');
+  await clickControl(page, 'Try again');
+  await pickFiles(page, 'Photos', [menuPhoto, blankPhoto, menuPhoto]);
+  await waitForText(page, 'Not every photo was checked');
+  await captureScreen(page, 'scan-result-pages-no-allergens');
 });
 
 test('menu scan failures', async ({ page }) => {
@@ -33,7 +60,7 @@ test('menu scan failures', async ({ page }) => {
   await pickFiles(page, 'Pick a photo', { name: 'menu.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
   await waitForText(page, 'That file did not open');
   await captureScreen(page, 'scan-unreadable-file');
-  await clickControl(page, 'Back to the camera');
+  await clickControl(page, 'Try again');
   await pickFiles(page, 'Pick a photo', Array(20).fill('dev/samples/menu.jpg'));
   await waitForText(page, /Photo [2-9] of 20/);
   await captureScreen(page, 'scan-progress');

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { clickControl, openPreview, test, waitForText } from '../support/previewTest';
 import { captureScreen } from './captureScreen';
 
@@ -34,6 +35,7 @@ test('onboarding', async ({ page }) => {
   await clickControl(page, 'Continue');
   await clickControl(page, 'Peanut', 'checkbox');
   await clickControl(page, 'Shellfish', 'checkbox');
+  await page.getByText('What do you need').scrollIntoViewIfNeeded();
   await captureScreen(page, 'onboarding-allergens', { isDense: true });
 });
 
@@ -41,6 +43,12 @@ test('home', async ({ page }) => {
   await openPreview(page, { sample: 'planning' });
   await waitForText(page, '10 days');
   await captureScreen(page, 'home-countdown', { isDense: true });
+  await openPreview(page, { time: '2027-01-18T01:00:00Z' });
+  await waitForText(page, '1 day');
+  await captureScreen(page, 'home-one-day');
+  await clickControl(page, 'Trip checklist');
+  await clickControl(page, 'To do', 'tab');
+  await captureScreen(page, 'checklist-overdue', { isDense: true });
   await openPreview(page, { time: '2027-01-20T01:00:00Z' });
   await waitForText(page, 'Arrived');
   await captureScreen(page, 'home-arrived-no-hotel');
@@ -93,4 +101,30 @@ test('settings and offers', async ({ page }) => {
   await clickControl(page, 'Cancel');
   await clickControl(page, 'Clear all data');
   await captureScreen(page, 'settings-clear-data');
+});
+
+test('content update', async ({ page, baseURL }) => {
+  await page.route('**/content/manifest', async route => {
+    const manifest = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...manifest, version: manifest.version + 1 } });
+  });
+  // The bundled pack, slowly. Its version differs from the manifest's, so the app then rejects it.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await page.route('**/content/packs/*', async route => {
+    await session.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: 200_000,
+      uploadThroughput: -1,
+    });
+    await route.continue({ url: `${baseURL}/assets/pack.json` });
+  });
+  await openPreview(page, { sample: 'planning' });
+  await clickControl(page, 'Settings');
+  await clickControl(page, 'Check for updates');
+  await waitForText(page, 'Downloading new content');
+  await captureScreen(page, 'settings-content-downloading');
+  await waitForText(page, 'incomplete or damaged');
+  await captureScreen(page, 'settings-content-damaged');
 });
