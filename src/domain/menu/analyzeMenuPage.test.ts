@@ -119,6 +119,10 @@ describe('frames', () => {
 });
 
 describe('other lines', () => {
+  it.each(['小食大满桶', '前菜五点'])('keeps %s, which starts like a heading, as an item', text => {
+    expect(analyzeLines(text).items).toHaveLength(1);
+  });
+
   it.each([
     '凉菜',
     '招牌推荐',

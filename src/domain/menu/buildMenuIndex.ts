@@ -1,4 +1,5 @@
 import type { Dictionary, Dish, Ingredient, PriceWord, Term } from './dictionary';
+import { CHINESE_AMOUNT_PATTERN } from './layout/parseChineseAmount';
 
 /** Look-up tables over the dictionary. Every name in them is normalised, and aliases count as names. */
 export interface MenuIndex {
@@ -14,9 +15,11 @@ export interface MenuIndex {
   lookAlikesByCharacter: ReadonlyMap<string, string[]>;
   /** Keyed by their first and last characters, longest word first. */
   priceWordsByCharacter: ReadonlyMap<string, PriceWord[]>;
-  /** Matches a number, a run such as 8-10-12, or a word for "market price". */
+  /** Matches a number, a run such as 8-10-12, a price in Chinese numerals, or a word for "market price". */
   amountPattern: RegExp;
   properNouns: ReadonlySet<string>;
+  /** The English of the `place` terms, without "-style". */
+  placeAdjectives: ReadonlySet<string>;
 }
 
 const NUMBER_RUN = /\d+(?:[-~=/.,:]\d+)*/;
@@ -55,6 +58,7 @@ export function buildMenuIndex(dictionary: Dictionary): MenuIndex {
     addToGroup(priceWordsByCharacter, word.zh.charAt(0), word);
     addToGroup(priceWordsByCharacter, word.zh.slice(-1), word);
   }
+  const places = dictionary.terms.filter(({ kind }) => kind === 'place');
   const marketWords = dictionary.priceWords.filter(({ role }) => role === 'market').map(({ zh }) => zh);
 
   return {
@@ -67,8 +71,12 @@ export function buildMenuIndex(dictionary: Dictionary): MenuIndex {
     dishNamesByAffix,
     lookAlikesByCharacter: new Map(dictionary.lookAlikes.map(row => [row.misread, row.intended])),
     priceWordsByCharacter,
-    amountPattern: new RegExp([NUMBER_RUN.source, ...marketWords.map(escapePattern)].join('|'), 'g'),
+    amountPattern: new RegExp(
+      [NUMBER_RUN.source, CHINESE_AMOUNT_PATTERN.source, ...marketWords.map(escapePattern)].join('|'),
+      'g',
+    ),
     properNouns: new Set(dictionary.properNouns.map(({ en }) => en)),
+    placeAdjectives: new Set(places.map(({ en }) => en.replace('-style', ''))),
   };
 }
 

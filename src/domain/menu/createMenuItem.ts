@@ -1,7 +1,7 @@
 import { isNote, listWithParts, type Entry, type NameEntry } from './layout/entry';
 import { uniteFrames } from './layout/textBox';
 import type { MenuItem } from './menuItem';
-import { affectsRecipe } from './name/segment';
+import { affectsRecipe, isUnexplained } from './name/segment';
 import { uniteIngredients } from './uniteIngredients';
 
 /** Completes a name with the prices, frames and ingredients of everything that is attached to it. */
@@ -29,5 +29,5 @@ export function createMenuItem(nameEntry: NameEntry): MenuItem {
 /** A note adds to the dish, and an unknown word in a description may name an allergen. */
 function mayChangeRecipe(description: Entry): boolean {
   const segments = description.name?.segments ?? [];
-  return isNote(description) ? segments.some(affectsRecipe) : segments.some(({ kind }) => kind === 'unknown');
+  return isNote(description) ? segments.some(affectsRecipe) : segments.some(isUnexplained);
 }

@@ -22,8 +22,11 @@ export const COURSES = [
 // prettier-ignore
 const TERM_KINDS = [
   'protein', 'food', 'part', 'cut', 'method', 'flavour', 'sauce', 'form', 'base', 'place', 'modifier', 'substitute',
-  'omission', 'brand', 'portion', 'marketing', 'connector', 'heading', 'word', 'english',
+  'omission', 'brand', 'portion', 'marketing', 'connector', 'heading', 'word', 'character', 'english',
 ] as const;
+
+/** In a term's `en`, precedes the reading that it has as the head noun of a name: "chilled; jelly". */
+export const HEAD_NOUN_SEPARATOR = '; ';
 
 const textSchema = z.string().min(1);
 const foodTagsSchema = z.array(z.enum(FOOD_TAGS));

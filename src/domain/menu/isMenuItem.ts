@@ -1,13 +1,13 @@
 import { countIdeographs } from './countIdeographs';
-import type { Ingredient } from './dictionary';
+import { hasWarning } from './hasWarning';
 import type { NameAnalysis } from './name/analyzeName';
-import { affectsRecipe, isFood, type Segment } from './name/segment';
+import { affectsRecipe, isFood, isUnexplained, type Segment } from './name/segment';
 
 const LATIN_WORD = /[a-z]{4}/;
 
 /** False for headings, contact details and noise. Text with any allergen or diet warning is always an item. */
 export function isMenuItem({ item, segments }: NameAnalysis, hasPrice: boolean): boolean {
-  if (item.dish || item.ingredients.usual.some(causesWarning) || item.ingredients.optional.some(causesWarning)) {
+  if (item.dish || hasWarning(item)) {
     return true;
   }
   const ideographCount = countIdeographs(item.normalizedName);
@@ -15,12 +15,8 @@ export function isMenuItem({ item, segments }: NameAnalysis, hasPrice: boolean):
     return ideographCount >= 2 || LATIN_WORD.test(item.normalizedName) || segments.some(isFood);
   }
   // Recognisers read ornaments as a character or two of general meaning, such as 人人.
-  const mayBeFood = segments.some(segment => isFood(segment) || segment.kind === 'unknown');
+  const mayBeFood = segments.some(segment => isFood(segment) || isUnexplained(segment));
   return !isHeading(segments) && ideographCount >= (mayBeFood ? 2 : 3);
-}
-
-function causesWarning({ contains, mayContain }: Ingredient): boolean {
-  return contains.length > 0 || mayContain.length > 0;
 }
 
 function isHeading(segments: Segment[]): boolean {

@@ -57,6 +57,14 @@ it('gives the item on each page the merged warnings and its own frame', () => {
   ]);
 });
 
+it('lists an item with no known word last', () => {
+  expect(summarizeItems(analyzePages(['丯乁 12'], ['回锅肉 38']))).toEqual(['回锅肉 38', '丯乁 12']);
+});
+
+it('keeps an item with no known word in order when it has a warning', () => {
+  expect(summarizeItems(analyzePages(['丯乁 12元（含花生）'], ['回锅肉 38']))).toEqual(['丯乁 12', '回锅肉 38']);
+});
+
 it('lists a repeated heading once', () => {
   expect(analyzePages(['凉菜', '米饭'], ['凉菜', '热菜']).otherTexts).toEqual(['凉菜', '热菜']);
 });

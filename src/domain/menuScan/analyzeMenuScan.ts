@@ -1,5 +1,6 @@
 import { analyzeMenuPage } from '../menu/analyzeMenuPage';
 import type { MenuIndex } from '../menu/buildMenuIndex';
+import { hasWarning } from '../menu/hasWarning';
 import type { MenuItem } from '../menu/menuItem';
 import { uniteIngredients } from '../menu/uniteIngredients';
 import type { MenuScanPage } from './menuScan';
@@ -12,7 +13,7 @@ export type PhotoPage = AnalyzedPage & { photoFileName: string };
 
 export interface AnalyzedScan {
   pages: AnalyzedPage[];
-  /** Each dish once, in reading order. */
+  /** Each dish once, in reading order, then the likely noise. */
   items: MenuItem[];
   otherTexts: string[];
 }
@@ -24,19 +25,24 @@ export function analyzeMenuScan(pages: readonly MenuScanPage[], menuIndex: MenuI
     const earlierItem = itemsByName.get(item.normalizedName);
     itemsByName.set(item.normalizedName, earlierItem ? mergeItems(earlierItem, item) : item);
   }
+  const items = [...itemsByName.values()];
   return {
     // An outline on the photo shows the merged item too, so it always agrees with the list.
     pages: analyzedPages.map(({ otherLines, ...page }) => ({
       ...page,
       items: page.items.map(item => ({ ...item, ...itemsByName.get(item.normalizedName), frame: item.frame })),
     })),
-    items: [...itemsByName.values()],
+    items: [...items.filter(item => !isLikelyNoise(item)), ...items.filter(isLikelyNoise)],
     otherTexts: [...new Set(analyzedPages.flatMap(page => page.otherLines.map(line => line.text)))],
   };
 }
 
 export function listPhotoPages(pages: readonly AnalyzedPage[]): PhotoPage[] {
   return pages.filter((page): page is PhotoPage => page.photoFileName !== null);
+}
+
+function isLikelyNoise(item: MenuItem): boolean {
+  return item.matchType === 'none' && !hasWarning(item);
 }
 
 /** A screenshot can cut off a dish's price or description, so a repeat adds what it has. */

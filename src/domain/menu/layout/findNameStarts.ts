@@ -9,6 +9,8 @@ const LIST_PUNCTUATION = /[,、;]/;
 // Text up to a separator that is neither letter spacing nor inside brackets.
 const CHUNK =
   /(?:(?:[\u3400-\u9fff] )+[\u3400-\u9fff](?![\u3400-\u9fff])|[\u3400-\u9fff]+|\([^()]{0,60}\)|[^\s,、;|])+/g;
+// Tested on the three characters either side of the start of a chunk: one space, beside a lone character.
+const LETTER_SPACING = /^(?: [\u3400-\u9fff] |.[\u3400-\u9fff] [\u3400-\u9fff] )/;
 const MIN_UNLISTED_NAME_LENGTH = 3;
 
 /**
@@ -27,7 +29,13 @@ export function findNameStarts(text: string, menuIndex: MenuIndex): number[] {
     return [];
   }
   return chunks
-    .filter(({ role }, index) => index > 0 && role !== 'fragment' && chunks[index - 1]?.role !== 'fragment')
+    .filter(({ start, role }, index) => {
+      const previousRole = chunks[index - 1]?.role ?? 'fragment';
+      // Recognisers space letters unevenly (花 生 碎拌黄瓜), so such a gap divides only two dishes.
+      return LETTER_SPACING.test(text.substring(start - 3, start + 3))
+        ? role === 'dish' && previousRole === 'dish'
+        : role !== 'fragment' && previousRole !== 'fragment';
+    })
     .map(({ start }) => start);
 }
 
@@ -40,8 +48,10 @@ function getChunkRole(chunk: string, menuIndex: MenuIndex): 'dish' | 'name' | 'f
   const segments = readPhrase(phrase.text, menuIndex).segments.filter(
     segment => affectsRecipe(segment) && !isLatin(segment),
   );
+  const [first] = segments;
   const last = segments.at(-1);
-  if (!last || segments[0]?.kind === 'connector' || segments[0]?.kind === 'omission') {
+  const startsWithSuffix = first?.kind === 'cut' && first.zh.length === 1;
+  if (!last || startsWithSuffix || first?.kind === 'connector' || first?.kind === 'omission') {
     return 'fragment';
   }
   if (segments.length === 1) {

@@ -1,6 +1,7 @@
 import type { MenuIndex } from '../buildMenuIndex';
 import { findPriceWordAfter } from '../findPriceWord';
 import type { MenuPrice } from '../menuItem';
+import { CHINESE_AMOUNT_PATTERN, parseChineseAmount } from './parseChineseAmount';
 import { readPricePrefix } from './readPricePrefix';
 import { readPriceSuffix } from './readPriceSuffix';
 
@@ -50,9 +51,14 @@ function readSpan(text: string, start: number, end: number, minStart: number, me
   if (prefix.isCount || DOUBLED_SIGN.test(text.slice(start, start + 3))) {
     return { start: prefix.start, end: suffix.end, prices: [] };
   }
-  const amounts = text.slice(start, end).replace(THOUSANDS_SEPARATOR, '').replace(',', '.').split(AMOUNT_SEPARATOR);
+  const amountText = text.slice(start, end);
+  const isChineseAmount = CHINESE_AMOUNT_PATTERN.test(amountText);
+  const amounts = isChineseAmount
+    ? [parseChineseAmount(amountText)]
+    : amountText.replace(THOUSANDS_SEPARATOR, '').replace(',', '.').split(AMOUNT_SEPARATOR);
   const portion = prefix.portion ?? suffix.portion;
   const isPrice =
+    isChineseAmount ||
     prefix.hasCurrency ||
     suffix.isMarked ||
     (amounts.every(amount => Number(amount) > 0 && Number(amount) <= MAX_UNMARKED_AMOUNT) &&

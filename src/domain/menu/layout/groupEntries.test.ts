@@ -21,6 +21,7 @@ describe('notes', () => {
   it.each([
     ['a note adds an unnamed sauce', ['米饭 2元', '配秘制酱料']],
     ['its description has unknown words', ['米饭', '香喷喷，有丯乁', '¥2']],
+    ['its description has characters that may be misread', ['米饭', '香甜，有帆镜', '¥2']],
   ])('keeps the dish but is not exact when %s', (_case, lines) => {
     expect(analyzeLines(...lines).items).toMatchObject([{ matchType: 'partial', dish: { zh: '米饭' } }]);
   });

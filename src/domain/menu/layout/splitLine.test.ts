@@ -8,6 +8,8 @@ describe('names on a line', () => {
     ['prices that come first', '¥18 凉皮 ¥12 肉夹馍', ['凉皮 18', '肉夹馍 12']],
     ['a space', '宫保鸡丁 鱼香肉丝', ['宫保鸡丁', '鱼香肉丝']],
     ['a gap wider than the letter spacing', '宫 保 鸡 丁  回 锅 肉', ['宫 保 鸡 丁', '回 锅 肉']],
+    ['a space between a letter-spaced dish and another', '宫 保 鸡 丁 麻婆豆腐', ['宫 保 鸡 丁', '麻婆豆腐']],
+    ['prices in Chinese numerals', '回锅肉三十八元米饭两元', ['回锅肉 38', '米饭 2']],
     ['commas between dishes', '宫保鸡丁，麻婆豆腐', ['宫保鸡丁', '麻婆豆腐']],
     ['numbering', '1.拍黄瓜 2.麻婆豆腐', ['拍黄瓜', '麻婆豆腐']],
     ['circled numbering', '①拍黄瓜 ②麻婆豆腐', ['拍黄瓜', '麻婆豆腐']],
@@ -17,6 +19,9 @@ describe('names on a line', () => {
 
   it.each([
     ['a dish with a space in it', '麻婆 豆腐'],
+    ['a name whose letter spacing stops', '花 生 碎拌黄瓜'],
+    ['a name whose letter spacing starts late', '腰果 凉 拌 黄瓜'],
+    ['a food and its cut', '花生 碎拌黄瓜'],
     ['a set meal', '宫保鸡丁 + 米饭'],
     ['a dish and its garnish', '蛋炒饭 配花生碎'],
     ['a dish and its ingredients', '凉皮 黄瓜、花生、面筋'],
@@ -32,6 +37,9 @@ describe('prices', () => {
     ['回锅肉 RMB 38.5', '38.5'],
     ['回锅肉……38', '38'],
     ['回锅肉一一一38/元', '38'],
+    ['回锅肉 三十八元', '38'],
+    ['回锅肉 十二元五角', '12.5'],
+    ['回锅肉 一百二元', '120'],
     ['回锅肉 1,280元', '1280'],
     ['回锅肉 月售200 ¥38 原价¥48', '38'],
   ])('reads %s', (text, amount) => {
@@ -51,6 +59,7 @@ describe('prices', () => {
   it.each([
     ['基围虾 68/斤', { en: 'per 500 g', isWeight: true }],
     ['基围虾 68元一斤', { en: 'per 500 g', isWeight: true }],
+    ['基围虾 六十八元一斤', { en: 'per 500 g', isWeight: true }],
     ['基围虾 每斤68元', { en: 'per 500 g', isWeight: true }],
     ['基围虾（斤） 68', { en: 'per 500 g', isWeight: true }],
     ['基围虾 18元/50g', { en: 'per 50 g', isWeight: true }],
@@ -67,7 +76,7 @@ describe('prices', () => {
     expect(summarizeItems(analyzeLines('鸡翅中12'))).toEqual(['鸡翅中 12']);
   });
 
-  it.each(['羊肉串10串', '可乐330ml', '澳洲M9和牛', '102回锅肉', '回锅肉 13800138000'])(
+  it.each(['羊肉串10串', '可乐330ml', '澳洲M9和牛', '102回锅肉', '三元牛奶', '十三香龙虾', '回锅肉 13800138000'])(
     'finds no price in %s',
     text => {
       expect(analyzeItem(text).prices).toEqual([]);

@@ -60,6 +60,7 @@ describe('approximate matches', () => {
     ['水者肉片', '水煮肉片'],
     ['回锅内', '回锅肉'],
     ['招牌夫乄肺片', '夫妻肺片'],
+    ['夫帆肺片', '夫妻肺片'],
   ])('corrects %s to %s', (text, zh) => {
     expect(analyzeItem(text)).toMatchObject({ sourceText: text, matchType: 'approximate', dish: { zh } });
   });
@@ -81,6 +82,7 @@ describe('warnings', () => {
   it.each([
     ['a word outside the dish name', '花生碎蛋炒饭', 'peanut'],
     ['a flavour', '宫保鹅丁', 'peanut'],
+    ['a homophone of 抄手', '鲜虾红油炒手', 'wheat'],
     ['a part of a set meal', '米饭+腰果', 'tree_nut'],
     ['a word in brackets', '米饭（配虾仁）', 'shellfish'],
     ['the English beside a dish', '米饭 Rice with cashews', 'tree_nut'],
@@ -107,6 +109,7 @@ describe('warnings', () => {
 
   it.each([
     ['鱼香鹅丝', 'fish'],
+    ['葡萄多肉汁', 'pork'],
     ['蟹味菇拼杏鲍菇', 'shellfish'],
     ['Chamomile with eggplant and shrimp', 'egg'],
   ])('does not take %s to contain %s', (text, allergenId) => {
@@ -124,6 +127,14 @@ describe('names that are not dishes', () => {
         { zh: '芹菜', en: 'celery' },
       ],
     });
+  });
+
+  it('gives a common character its literal reading', () => {
+    expect(analyzeItem('帆鹅肉').words).toMatchObject([{ en: 'sail' }, { en: 'goose' }]);
+  });
+
+  it('does not take literal readings for a match', () => {
+    expect(analyzeItem('帆镜')).toMatchObject({ matchType: 'none', en: '' });
   });
 
   it('keeps the text of a name with no known word', () => {

@@ -9,7 +9,7 @@ import { correctPhrase } from './correctPhrase';
 import { decomposeDishes } from './decomposeDishes';
 import { joinPhrases } from './joinPhrases';
 import { readPhrase, type Reading } from './readPhrase';
-import { affectsRecipe, isFood, isLatin, type Segment } from './segment';
+import { affectsRecipe, isFood, isLatin, isUnexplained, type Segment } from './segment';
 import { selectNameSegments } from './selectNameSegments';
 import { splitPhrases } from './splitPhrases';
 import { translateSegment } from './translateSegment';
@@ -74,7 +74,7 @@ function translateName(sourceText: string, phrases: Phrase[], segments: Segment[
     return sourceText;
   }
   // With no food, the known words of a misread name only mislead: 页地 is not "Earth".
-  if (!segments.some(isFood) && segments.some(({ kind }) => kind === 'unknown')) {
+  if (!segments.some(isFood) && segments.some(isUnexplained)) {
     return '';
   }
   const nameWords = new Set(segments.map(({ zh }) => zh));
@@ -104,14 +104,14 @@ function getMatchType(dish: Dish | null, segments: Segment[], isCorrected: boole
   if (dish) {
     return isCorrected ? 'approximate' : 'exact';
   }
-  return segments.some(segment => segment.term ?? segment.dish) ? 'partial' : 'none';
+  return segments.some(segment => !isUnexplained(segment) && (segment.term ?? segment.dish)) ? 'partial' : 'none';
 }
 
 function createWord(segment: Segment, menuIndex: MenuIndex): MenuWord {
   const entry = segment.term ?? segment.dish;
   return {
     zh: segment.zh,
-    en: entry?.en ?? (segment.kind === 'quantity' ? translateSegment(segment, menuIndex) : null),
+    en: segment.term || segment.kind === 'quantity' ? translateSegment(segment, menuIndex) : (segment.dish?.en ?? null),
     ingredients: entry ? getIngredients(entry.ingredientIds, menuIndex) : [],
   };
 }

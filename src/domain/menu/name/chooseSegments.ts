@@ -1,7 +1,8 @@
+import { markHeadNouns } from './markHeadNouns';
 import type { Segment } from './segment';
 
 // The cheapest reading has few words, prefers a long dish name, and avoids lone characters: 红烧|肉丸, not 红烧肉|丸.
-const COSTS = { longDish: 5, word: 10, affix: 13, character: 14, unknownCharacter: 30 };
+const COSTS = { longDish: 5, word: 10, affix: 13, character: 14, literalCharacter: 29, unknownCharacter: 30 };
 // Kinds that often stand as one character: 烧|白菜, not 烧白|菜.
 const AFFIX_KINDS: Segment['kind'][] = ['method', 'modifier', 'cut', 'form', 'connector'];
 const MIN_LONG_DISH_LENGTH = 4;
@@ -31,10 +32,13 @@ export function chooseSegments(text: string, candidates: readonly Segment[]): Se
     segments.push(segment);
     start = segment.end;
   }
-  return segments;
+  return markHeadNouns(segments);
 }
 
 function getCost({ kind, zh, dish }: Segment): number {
+  if (kind === 'character') {
+    return COSTS.literalCharacter;
+  }
   if (zh.length === 1) {
     return AFFIX_KINDS.includes(kind) ? COSTS.affix : COSTS.character;
   }

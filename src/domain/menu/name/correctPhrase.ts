@@ -1,6 +1,6 @@
 import type { MenuIndex } from '../buildMenuIndex';
 import { readPhrase, type Reading } from './readPhrase';
-import { affectsRecipe, isLatin, type Segment } from './segment';
+import { affectsRecipe, isLatin, isUnexplained, type Segment } from './segment';
 
 // Each attempt reads the phrase again. Longer text is a sentence, not a name.
 const MAX_PHRASE_LENGTH = 40;
@@ -34,8 +34,9 @@ function isSuspect({ kind, zh, term, dish }: Segment): boolean {
   return kind === 'unknown' || (zh.length === 1 && !dish && !term?.ingredientIds.length);
 }
 
-function hasNoFoodMeaning({ kind }: Segment): boolean {
-  return kind === 'unknown' || kind === 'latin' || kind === 'word' || kind === 'heading';
+function hasNoFoodMeaning(segment: Segment): boolean {
+  const { kind } = segment;
+  return isUnexplained(segment) || kind === 'latin' || kind === 'word' || kind === 'heading';
 }
 
 function countWords(segments: Segment[]): number {
@@ -51,7 +52,7 @@ function inferCharacter(
   menuIndex: MenuIndex,
 ): string | null {
   // A known word is more often a restaurant's own name for a dish than a misreading: 泉水羊肉.
-  if (suspect.kind !== 'unknown' && suspect.kind !== 'latin') {
+  if (!isUnexplained(suspect) && suspect.kind !== 'latin') {
     return null;
   }
   const nameSegments = segments.filter(segment => segment === suspect || (affectsRecipe(segment) && !isLatin(segment)));

@@ -17,9 +17,18 @@ export function isFood({ kind }: Segment): boolean {
   );
 }
 
+export function isNoun(segment: Segment): boolean {
+  return isFood(segment) || segment.kind === 'sauce';
+}
+
 /** False for the segments that an exact match disregards. */
 export function affectsRecipe({ kind }: Segment): boolean {
   return kind !== 'portion' && kind !== 'marketing' && kind !== 'quantity';
+}
+
+/** True for Chinese that is in no known word. A character's literal reading does not rule out a misread allergen. */
+export function isUnexplained({ kind }: Segment): boolean {
+  return kind === 'unknown' || kind === 'character';
 }
 
 export function isLatin({ kind }: Segment): boolean {

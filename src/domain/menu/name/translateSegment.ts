@@ -1,11 +1,13 @@
 import type { MenuIndex } from '../buildMenuIndex';
+import { HEAD_NOUN_SEPARATOR } from '../dictionary';
 import { findPriceWordBefore } from '../findPriceWord';
 import type { Segment } from './segment';
 
 /** The English for `segment` as it reads inside a sentence, or null for unknown Chinese. */
 export function translateSegment({ kind, zh, term, dish }: Segment, menuIndex: MenuIndex): string | null {
   if (term) {
-    return term.en;
+    const readings = term.en.split(HEAD_NOUN_SEPARATOR);
+    return readings.at(kind === 'form' ? -1 : 0) ?? null;
   }
   if (dish) {
     const [firstWord = ''] = dish.en.split(/[ ,-]/, 1);
