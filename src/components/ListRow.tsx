@@ -24,10 +24,11 @@ interface ListRowProps {
 
 export function ListRow({ title, subtitle, leading, value, trailing, action, onPress }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const hasRoomForLeading = !isLargeText || !action;
   const chevron = onPress && !action && <Icon icon={ChevronRight} color="textSecondary" size={18} />;
   const content = (
     <>
-      {leading}
+      {hasRoomForLeading && leading}
       <Column flex={1}>
         <Text variant="rowText">{title}</Text>
         {typeof subtitle === 'string' ? (

@@ -48,6 +48,17 @@ it('has a card for the police in the lost-passport guide', async () => {
   expect(screen.getByText(/报案回执/)).toBeOnTheScreen();
 });
 
+it('calls a saved embassy from the lost-passport guide', async () => {
+  await pressButton(/Add your embassy/);
+  await enterText('Phone', '010-55500100');
+  await pressButton('Save');
+  await pressButton('Lost passport');
+
+  await pressButton(/^Call .*France/);
+
+  expect(services.linkOpener.openUrl).toHaveBeenCalledWith('tel:01055500100');
+});
+
 it('states a drug allergy in Chinese on the medical card', async () => {
   await pressButton('My medical card');
   await pressButton('Fill it in');
@@ -56,4 +67,17 @@ it('states a drug allergy in Chinese on the medical card', async () => {
   await pressButton('Save');
 
   expect(screen.getAllByText(/青霉素/)).not.toHaveLength(0);
+});
+
+it('returns to the medical card after it is edited', async () => {
+  await pressButton('My medical card');
+  await pressButton('Fill it in');
+  await pressControl('checkbox', /Penicillin/);
+  await pressButton('Save');
+  await pressButton('Edit');
+  await pressControl('checkbox', 'Asthma');
+
+  await pressButton('Save');
+
+  expect(screen.getByText(/Conditions: Asthma/)).toBeOnTheScreen();
 });

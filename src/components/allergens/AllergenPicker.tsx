@@ -91,9 +91,9 @@ function ChoiceTile({ icon, name, isChecked, onPress }: ChoiceTileProps) {
 const useStyles = createThemedStyles(colors => ({
   tile: {
     flexGrow: 1,
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingLeft: 10,
-    paddingVertical: 10,
+    paddingVertical: 7,
     borderRadius: radii.button,
     borderWidth: 2,
     borderColor: colors.surface,

@@ -1,9 +1,13 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { observer } from 'mobx-react-lite';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChineseText } from '../../components/ChineseText';
 import { Column } from '../../components/Column';
+import { CallButton } from '../../components/emergency/CallButton';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -11,12 +15,15 @@ import { Screen } from '../../components/Screen';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { Text } from '../../components/Text';
 import { LOST_PASSPORT_STEPS } from '../../domain/emergency/lostPassportSteps';
+import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../routes';
+import { CONTACT_KIND_DETAILS } from './contactKinds';
 import { ImmigrationLineRow } from './ImmigrationLineRow';
 
 const CARDS = LOST_PASSPORT_STEPS.map(step => step.card);
 
-export function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) {
+export const LostPassportScreen = observer(function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) {
+  const embassies = useStores().contactStore.records.filter(contact => contact.kind === 'embassy');
   return (
     <Screen>
       <ScreenTitle
@@ -61,8 +68,17 @@ export function LostPassportScreen({ navigation }: ScreenProps<'LostPassport'>) 
         </Card>
       ))}
       <RowGroup>
+        {embassies.map(({ id, name, phone }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon={CONTACT_KIND_DETAILS.embassy.icon} tone="neutral" />}
+            title={name}
+            subtitle={phone}
+            action={<CallButton name={name} phoneNumber={phone} />}
+          />
+        ))}
         <ImmigrationLineRow />
       </RowGroup>
     </Screen>
   );
-}
+});

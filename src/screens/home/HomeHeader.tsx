@@ -19,6 +19,7 @@ import { radii, spacing } from '../../theme/spacing';
 // The backdrop scales with the width, and its sun must stay below the Settings button.
 const HEIGHT_TO_WIDTH_RATIO = 0.625;
 const MAX_BACKDROP_HEIGHT = 300;
+const MAX_DETAIL_LINE_LENGTH = 32;
 
 export const HomeHeader = observer(function HomeHeader() {
   const navigation = useNavigation();
@@ -43,7 +44,9 @@ export const HomeHeader = observer(function HomeHeader() {
             {countdown.headline}
           </Text>
           <Text color="onFillSecondary" style={styles.detail}>
-            {isNarrow || isLargeText ? countdown.detail.replace(' · ', '\n') : countdown.detail}
+            {isNarrow || isLargeText || countdown.detail.length > MAX_DETAIL_LINE_LENGTH
+              ? countdown.detail.replace(' · ', '\n')
+              : countdown.detail}
           </Text>
         </Column>
       ) : (

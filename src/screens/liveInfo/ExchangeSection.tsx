@@ -8,12 +8,12 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { MISSING_RATE_TITLES } from '../../components/liveInfo/missingRateTitles';
-import { Row } from '../../components/Row';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { formatRate } from '../../domain/money/exchangeRate';
 import { findCurrency } from '../../domain/trip/country';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
 import { spacing } from '../../theme/spacing';
 import { Converter } from './Converter';
@@ -22,6 +22,7 @@ export const ExchangeSection = observer(function ExchangeSection() {
   const navigation = useNavigation();
   const { contentStore, liveInfoStore } = useStores();
   const { currencyCodes, preferredRate } = liveInfoStore;
+  const isNarrowWindow = useIsNarrowWindow();
   const [chosenCode, setChosenCode] = useState<string | null>(null);
   const currencyCode = chosenCode ?? preferredRate?.currencyCode ?? currencyCodes[0];
   const rate = liveInfoStore.findRate(currencyCode);
@@ -39,15 +40,9 @@ export const ExchangeSection = observer(function ExchangeSection() {
         <>
           <Converter rate={rate} currency={findCurrency(contentStore.guide.currencies, currencyCode)} />
           <Column>
-            <Row gap="md" justify="center" canWrap style={{ rowGap: 0 }}>
-              {formatRate(rate)
-                .split(' · ')
-                .map(text => (
-                  <Text key={text} variant="caption" color="textSecondary">
-                    {text}
-                  </Text>
-                ))}
-            </Row>
+            <Text variant="caption" color="textSecondary" align="center">
+              {isNarrowWindow ? formatRate(rate).replace(' · ', '\n') : formatRate(rate)}
+            </Text>
             <TextButton
               label={rate.source === 'own' ? 'Your own rate · Change' : 'Use my own rate'}
               onPress={editOwnRate}

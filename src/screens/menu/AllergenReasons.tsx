@@ -1,6 +1,7 @@
+import Beef from 'lucide-react-native/icons/beef';
 import { observer } from 'mobx-react-lite';
 import { Fragment } from 'react';
-import { ALLERGEN_ICONS, DIET_ICONS } from '../../components/allergens/allergenIcons';
+import { ALLERGEN_ICONS } from '../../components/allergens/allergenIcons';
 import { StatusBanner } from '../../components/allergens/StatusBanner';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -52,7 +53,7 @@ function listReasons(ingredients: IngredientList, restrictions: FoodRestrictions
   }));
   const dietWarning = dietId && getDietWarning(ingredients, dietId);
   const dietReasons = dietWarning
-    ? [{ ...dietWarning, name: DIET_CONFLICT_NAMES[dietId], icon: DIET_ICONS[dietId], isAvoided: true }]
+    ? [{ ...dietWarning, name: DIET_CONFLICT_NAMES[dietId], icon: Beef, isAvoided: true }]
     : [];
   return [
     ...allergenReasons.filter(reason => reason.isAvoided),

@@ -39,7 +39,7 @@ export const MenuItemCard = memo(function MenuItemCard({ item }: { item: MenuIte
       </Touchable>
       <Row align="flex-end" style={styles.footer}>
         <Column flex={1}>
-          <Row gap="xs" canWrap style={dish && styles.tags}>
+          <Row gap="xs" canWrap style={dish ? styles.tags : styles.tagsAboveActions}>
             <AllergenTags ingredients={item.ingredients} />
           </Row>
           {!dish && (
@@ -101,4 +101,5 @@ const styles = StyleSheet.create({
   actions: { rowGap: 0, marginLeft: -spacing.xs },
   footer: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   tags: { paddingVertical: 9 },
+  tagsAboveActions: { paddingTop: spacing.xs },
 });

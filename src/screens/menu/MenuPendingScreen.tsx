@@ -15,7 +15,7 @@ const TEXTS = {
   deleted: { title: 'This scan was deleted', message: 'Scan the menu again to check it for allergens.' },
 };
 
-/** Stands in for a screen whose dictionary or scan has not loaded. */
+/** Stands in for a screen whose dictionary or scan is not available. */
 export function MenuPendingScreen({ status }: { status: 'loading' | keyof typeof TEXTS }) {
   const navigation = useNavigation<StackNavigation>();
   return (

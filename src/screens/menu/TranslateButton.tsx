@@ -60,5 +60,5 @@ export function TranslateButton({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   // A line of its own in the parent's wrapping row, aligned with the button's icon.
-  message: { width: '100%', paddingHorizontal: spacing.xs },
+  message: { width: '100%', paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
 });

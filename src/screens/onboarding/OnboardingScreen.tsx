@@ -42,7 +42,7 @@ const STEPS: [Step, ...Step[]] = [
   {
     Fields: AllergenPicker,
     title: 'What do you need to avoid?',
-    subtitle: 'We flag these on every menu and write your allergy card in Chinese.',
+    subtitle: 'We flag your allergens and diet on every menu, and write your allergy card in Chinese.',
   },
 ];
 

@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { formatRestrictions } from '../../domain/allergens/formatRestrictions';
+import { listRestrictionWordings } from '../../domain/cards/listRestrictionWordings';
 import { useAllergyCardOptions } from '../../hooks/useAllergyCardOptions';
 import { useStores } from '../../hooks/useStores';
 
@@ -26,18 +27,21 @@ export const AllergyOptionsSheet = observer(function AllergyOptionsSheet({
 }: AllergyOptionsSheetProps) {
   const { tripStore } = useStores();
   const [options, saveOptions] = useAllergyCardOptions();
+  const hasAllergy = listRestrictionWordings(tripStore.trip).some(wording => wording.isAllergy);
   return (
     <Sheet title="Card options" onClose={onClose}>
       <Field label="Who is it for?">
         <AllergySubjectControl />
       </Field>
-      <Field label="How serious is the allergy?">
-        <SegmentedControl
-          options={SEVERITIES}
-          value={options.severity}
-          onChange={severity => saveOptions({ severity })}
-        />
-      </Field>
+      {hasAllergy && (
+        <Field label="How serious is the allergy?">
+          <SegmentedControl
+            options={SEVERITIES}
+            value={options.severity}
+            onChange={severity => saveOptions({ severity })}
+          />
+        </Field>
+      )}
       <RowGroup>
         <ListRow title="Allergens and diet" subtitle={formatRestrictions(tripStore.trip)} onPress={onEditAllergens} />
       </RowGroup>
