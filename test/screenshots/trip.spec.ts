@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import { clickControl, openPreview, test, waitForText } from '../support/previewTest';
 import { captureScreen } from './captureScreen';
 
