@@ -1,9 +1,9 @@
-import { analyzeMenuPage } from '../menu/analyzeMenuPage';
 import type { MenuIndex } from '../menu/buildMenuIndex';
 import { hasWarning } from '../menu/hasWarning';
 import type { MenuItem } from '../menu/menuItem';
 import { uniteIngredients } from '../menu/uniteIngredients';
 import type { MenuScanPage } from './menuScan';
+import { getPageAnalysis } from './pageAnalysisCache';
 
 export interface AnalyzedPage extends MenuScanPage {
   items: MenuItem[];
@@ -19,7 +19,7 @@ export interface AnalyzedScan {
 }
 
 export function analyzeMenuScan(pages: readonly MenuScanPage[], menuIndex: MenuIndex): AnalyzedScan {
-  const analyzedPages = pages.map(page => ({ ...page, ...analyzeMenuPage(page.lines, menuIndex) }));
+  const analyzedPages = pages.map(page => ({ ...page, ...getPageAnalysis(page, menuIndex) }));
   const itemsByName = new Map<string, MenuItem>();
   for (const item of analyzedPages.flatMap(page => page.items)) {
     const earlierItem = itemsByName.get(item.normalizedName);

@@ -1,5 +1,8 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
+import type { MenuIndex } from '../../domain/menu/buildMenuIndex';
 import { analyzeMenuScan, type AnalyzedScan } from '../../domain/menuScan/analyzeMenuScan';
+import type { MenuScanPage } from '../../domain/menuScan/menuScan';
+import { getPageAnalysis, hasPageAnalysis } from '../../domain/menuScan/pageAnalysisCache';
 import { useStores } from '../../hooks/useStores';
 
 type AnalyzedScanState = { status: 'loading' | 'failed' | 'deleted' } | { status: 'ready'; scan: AnalyzedScan };
@@ -8,21 +11,44 @@ type AnalyzedScanState = { status: 'loading' | 'failed' | 'deleted' } | { status
 export function useAnalyzedScan(scanId: string): AnalyzedScanState {
   const { contentStore, menuScanStore } = useStores();
   const { dictionary } = contentStore;
-  const pages = menuScanStore.getPages(scanId);
-  const isDeleted = !menuScanStore.scans.some(scan => scan.id === scanId);
+  const menuIndex = dictionary.status === 'ready' ? dictionary.menuIndex : undefined;
+  const scan = useIncrementalAnalysis(menuScanStore.getPages(scanId), menuIndex);
   const [failedScanId, setFailedScanId] = useState<string | null>(null);
 
   useEffect(() => {
     menuScanStore.loadPages(scanId).catch(() => setFailedScanId(scanId));
   }, [menuScanStore, scanId]);
 
-  return useMemo(() => {
-    if (isDeleted) {
-      return { status: 'deleted' };
+  if (!menuScanStore.scans.some(({ id }) => id === scanId)) {
+    return { status: 'deleted' };
+  }
+  if (scan) {
+    return { status: 'ready', scan };
+  }
+  return { status: dictionary.status === 'failed' || failedScanId === scanId ? 'failed' : 'loading' };
+}
+
+/** Analyses one page a task, and the last one during the render, so a long scan never blocks a tap. */
+function useIncrementalAnalysis(
+  pages: MenuScanPage[] | undefined,
+  menuIndex: MenuIndex | undefined,
+): AnalyzedScan | null {
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const nextPage = menuIndex && pages?.slice(0, -1).find(page => !hasPageAnalysis(page, menuIndex));
+
+  useEffect(() => {
+    if (!menuIndex || !nextPage) {
+      return;
     }
-    if (dictionary.status === 'ready' && pages) {
-      return { status: 'ready', scan: analyzeMenuScan(pages, dictionary.menuIndex) };
-    }
-    return { status: dictionary.status === 'failed' || failedScanId === scanId ? 'failed' : 'loading' };
-  }, [isDeleted, dictionary, pages, failedScanId, scanId]);
+    const timer = setTimeout(() => {
+      getPageAnalysis(nextPage, menuIndex);
+      requestRender();
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [nextPage, menuIndex]);
+
+  return useMemo(
+    () => (pages && menuIndex && !nextPage ? analyzeMenuScan(pages, menuIndex) : null),
+    [pages, menuIndex, nextPage],
+  );
 }
