@@ -24,13 +24,25 @@ it('refuses the 21st page without recognising it', async () => {
   expect(services.textRecognizer.recognizeLines).toHaveBeenCalledTimes(20);
 });
 
-it('saves nothing when it is cancelled', async () => {
+it('recognises no further photo after it is cancelled', async () => {
   const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
 
-  await menuScanStore.scanPhotos(['file:///menu.jpg'], {
-    signal: controller.signal,
-    onProgress: () => controller.abort(),
+  await expect(menuScanStore.scanPhotos(['file:///1.jpg', 'file:///2.jpg'], options)).rejects.toThrow('aborted');
+
+  expect(services.textRecognizer.recognizeLines).toHaveBeenCalledTimes(1);
+});
+
+it('saves nothing when it is cancelled while the photo is copied', async () => {
+  const controller = new AbortController();
+  services.photoStorage.importPhoto.mockImplementation(async () => {
+    controller.abort();
+    return 'photo.jpg';
   });
+
+  await expect(menuScanStore.scanPhotos(['file:///menu.jpg'], { signal: controller.signal })).rejects.toThrow(
+    'aborted',
+  );
 
   expect(menuScanStore.scans).toEqual([]);
 });

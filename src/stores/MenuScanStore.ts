@@ -17,7 +17,7 @@ interface ScanOptions {
   /** The scan to add pages to. A new scan by default. */
   scanId?: string;
   onProgress?: (photoIndex: number) => void;
-  /** Aborting saves nothing. */
+  /** Aborting rejects the scan and saves nothing. */
   signal?: AbortSignal;
 }
 
@@ -65,9 +65,7 @@ export class MenuScanStore {
     for (const [photoIndex, uri] of photoUris.entries()) {
       onProgress?.(photoIndex);
       const result = recognizedPhotos.length < freePageCount ? await this.recognizePhoto(uri) : 'pageLimit';
-      if (signal?.aborted) {
-        return { scanId: null, failures: [] };
-      }
+      signal?.throwIfAborted();
       if (typeof result === 'string') {
         failures.push({ photoNumber: photoIndex + 1, reason: result });
       } else {
@@ -80,6 +78,7 @@ export class MenuScanStore {
 
     const uris = recognizedPhotos.map(photo => photo.uri);
     await saveWithPhotos(this.services.photoStorage, uris, fileNames => {
+      signal?.throwIfAborted();
       const pages = recognizedPhotos.map(({ page }, index) => ({ ...page, photoFileName: fileNames[index] ?? null }));
       return this.appendPages(scanId, pages);
     });

@@ -11,7 +11,7 @@ export function buildOrderCard(lines: readonly OrderLine[], allergyNote: CardCon
 function describeLine({ nameZh, nameEn, price, quantity }: OrderLine): BilingualText {
   const portion = price?.kind === 'fixed' ? price.portion : null;
   return {
-    zh: `${nameZh}${portion ? `（${portion.zh}）` : ''} × ${quantity}`,
-    en: `${nameEn || nameZh}${portion ? ` (${portion.en})` : ''} × ${quantity}`,
+    zh: `${nameZh}${portion ? `（${portion.zh}）` : ''}\u00a0×\u00a0${quantity}`,
+    en: `${nameEn || nameZh}${portion ? ` (${portion.en})` : ''}\u00a0×\u00a0${quantity}`,
   };
 }

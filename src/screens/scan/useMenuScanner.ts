@@ -53,7 +53,9 @@ export function useMenuScanner(camera: Camera, existingScanId: string | undefine
         setState({ status: 'failed', reason: failures[0].reason });
       }
     } catch {
-      setState({ status: 'failed', reason: 'saveFailed' });
+      if (!signal.aborted) {
+        setState({ status: 'failed', reason: 'saveFailed' });
+      }
     }
   }
 

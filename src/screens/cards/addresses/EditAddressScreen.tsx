@@ -8,6 +8,7 @@ import { ScreenTitle } from '../../../components/ScreenTitle';
 import { Section } from '../../../components/Section';
 import { ADDRESS_TYPE_NAMES, ADDRESS_TYPES } from '../../../domain/addresses/address';
 import { toAddressFormValues, type AddressFormValues } from '../../../domain/addresses/addressForm';
+import { applyBooking } from '../../../domain/addresses/applyBooking';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useStores } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../routes';
@@ -34,7 +35,7 @@ export const EditAddressScreen = observer(function EditAddressScreen({ route }: 
   const { control } = form;
 
   function fillForm(values: Partial<AddressFormValues>) {
-    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+    form.reset(applyBooking(form.getValues(), values), { keepDefaultValues: true });
   }
 
   return (

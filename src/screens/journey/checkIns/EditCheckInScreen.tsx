@@ -16,13 +16,13 @@ import type { ScreenProps } from '../../routes';
 import { PhotosField } from './PhotosField';
 
 export const EditCheckInScreen = observer(function EditCheckInScreen({ route }: ScreenProps<'EditCheckIn'>) {
-  const { checkInStore, tripStore } = useStores();
+  const { checkInStore, deviceStore, tripStore } = useStores();
   const showToast = useShowToast();
   const { latestDate } = checkInStore;
   const [checkInId] = useState(() => route.params.checkInId ?? createId());
   const savedValues = checkInStore.findCheckIn(checkInId) ?? {
     cityId: tripStore.trip.cityId,
-    date: latestDate,
+    date: deviceStore.today,
     note: '',
     photoFileNames: [],
   };

@@ -10,6 +10,7 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import type { MenuIndex } from '../../../domain/menu/buildMenuIndex';
 import { MAX_QUANTITY, type OrderLine } from '../../../domain/order/orderLine';
+import { resolveOrderLine } from '../../../domain/order/resolveOrderLine';
 import { useStores } from '../../../hooks/useStores';
 import { useWrite } from '../../../hooks/useWrite';
 import { spacing } from '../../../theme/spacing';
@@ -24,15 +25,10 @@ export const OrderLineCard = memo(function OrderLineCard({
 }) {
   const { orderStore } = useStores();
   const changeQuantity = useWrite((difference: 1 | -1) => orderStore.changeQuantity(line, difference));
-  const findIngredients = (ids: string[]) => ids.flatMap(id => menuIndex.ingredientsById.get(id) ?? []);
-  const ingredients = {
-    usual: findIngredients(line.ingredientIds.usual),
-    optional: findIngredients(line.ingredientIds.optional),
-  };
   const name = line.nameEn || line.nameZh;
   return (
     <Card isPadded={false}>
-      <StatusBanner item={{ ingredients, matchType: line.matchType }} />
+      <StatusBanner item={resolveOrderLine(line, menuIndex)} />
       <Column gap="sm" style={{ paddingHorizontal: spacing.lg, paddingVertical: spacing.md }}>
         <Column>
           <Text variant="rowTitle">{name}</Text>

@@ -62,7 +62,7 @@ function QrResult({ code, onScanMenu }: { code: QrCode; onScanMenu: () => void }
           <Text color="textSecondary">
             This is for a metro, bus or rail service. To ride, open Transport in Alipay and show its code at the gate.
           </Text>
-          {code.host && code.openUrl ? <LinkResult host={code.host} url={code.openUrl} /> : <RawText text={code.raw} />}
+          <LinkResult host={code.host} url={code.openUrl} />
         </>
       );
     case 'url':
