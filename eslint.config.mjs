@@ -38,7 +38,7 @@ const unbundleableRoots = ['lucide-react-native', 'date-fns'].map(name => ({
 }));
 
 export default defineConfig(
-  { ignores: ['generated', 'android', 'ios', 'vendor', 'coverage', 'test-results', '**/build', '**/dist'] },
+  { ignores: ['generated', 'android', 'ios', 'vendor', 'coverage', 'test-results', '**/build'] },
   js.configs.recommended,
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   {

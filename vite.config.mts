@@ -18,6 +18,8 @@ export default defineConfig({
   optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'], rolldownOptions: { resolve: { extensions } } },
   server: { host: '127.0.0.1' },
   build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
     minify: false,
     chunkSizeWarningLimit: Infinity,
     // Tesseract builds the language file's URL from its name, so asset names carry no hash.

@@ -7,8 +7,8 @@ import type { ContentPack } from '../src/domain/content/contentPack';
 import type { EventSource } from '../src/services/EventSource';
 import type { Services } from '../src/services/Services';
 import { BrowserDatePicker } from './adapters/BrowserDatePicker';
-import { browserLinkOpener } from './adapters/browserLinkOpener';
 import { browserSpeech } from './adapters/browserSpeech';
+import { createBrowserLinkOpener } from './adapters/createBrowserLinkOpener';
 import { createIndexedDbPhotoStorage } from './adapters/createIndexedDbPhotoStorage';
 import { createSampleCameraView } from './adapters/createSampleCameraView';
 import { createWasmSqlDriver } from './adapters/createWasmSqlDriver';
@@ -63,7 +63,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     },
     backend: options.backend === 'none' ? null : createHttpBackend(`/backend/${backendMode}/${clockOffsetMs}`),
     speech: browserSpeech,
-    linkOpener: browserLinkOpener,
+    linkOpener: createBrowserLinkOpener(options.network === 'online'),
     haptics: { playEffect: effect => console.info('haptics.playEffect', effect) },
     display: { setMaxBrightness: isEnabled => console.info('display.setMaxBrightness', isEnabled) },
     widgetStorage: {

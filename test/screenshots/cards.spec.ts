@@ -117,3 +117,9 @@ test('many addresses with long names', async ({ page }) => {
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
   await captureScreen(page, 'driver-mode-long-address');
 });
+
+test('maps unavailable', async ({ page }) => {
+  await openPreview(page, { sample: 'travelling', network: 'offline' });
+  await clickControl(page, 'Navigate');
+  await captureScreen(page, 'address-maps-unavailable');
+});
