@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../support/renderApp';
+import { renderAppWithDictionary } from '../support/renderApp';
 import { enterText, pressButton, pressControl, scanMenu } from '../support/userActions';
 
 const SEARCH_LABEL = 'English, Chinese or pinyin';
 
 describe('the dictionary', () => {
   beforeEach(async () => {
-    await renderApp({ trip: { allergenIds: ['peanut'] } });
+    await renderAppWithDictionary({ trip: { allergenIds: ['peanut'] } });
     await pressButton('Dishes');
   });
 
@@ -44,7 +44,7 @@ describe('the dictionary', () => {
 });
 
 it('flags a dish that conflicts with the diet', async () => {
-  await scanMenu(await renderApp({ trip: { dietId: 'vegetarian' } }), '回锅肉');
+  await scanMenu(await renderAppWithDictionary({ trip: { dietId: 'vegetarian' } }), '回锅肉');
 
   expect(screen.getByText('Contains meat or seafood')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ describe('an order', () => {
   let services;
 
   beforeEach(async () => {
-    services = await renderApp({ trip: { allergenIds: ['peanut'] } });
+    services = await renderAppWithDictionary({ trip: { allergenIds: ['peanut'] } });
     await scanMenu(services, '宫爆鸡丁 38元', '牛肉面 小12 大15');
     await pressButton('Add to order: Kung Pao chicken');
     await pressButton(/Add to order: Beef noodle/);

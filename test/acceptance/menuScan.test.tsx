@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../support/createTestServices';
 import { buildRecognitionResult } from '../support/records';
-import { renderApp } from '../support/renderApp';
+import { renderApp, renderAppWithDictionary } from '../support/renderApp';
 import { emitDeviceEvent, pressButton, pressControl, pressTab, restartApp, scanMenu } from '../support/userActions';
 
 describe('offline with a peanut allergy', () => {
   let services;
 
   beforeEach(async () => {
-    services = await renderApp({ trip: { allergenIds: ['peanut'] } });
+    services = await renderAppWithDictionary({ trip: { allergenIds: ['peanut'] } });
     await emitDeviceEvent(services.connectivityEvents, false);
   });
 

@@ -1,18 +1,18 @@
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { bundledContent } from '../../src/adapters/native/bundledContent';
 import { createTestDisk } from './createTestDisk';
+import { smallBundledContent } from './smallBundledContent';
 
 /** 10:00 on Saturday 9 January 2027 in China. */
 export const START_TIMESTAMP = Date.parse('2027-01-09T02:00:00Z');
 
-/** `Services` on real SQLite and the real content pack, with a fake device that tests can inspect and change. */
+/** `Services` on real SQLite, with a fake device that tests can inspect and change. */
 export function createTestServices(overrides = {}) {
   const disk = createTestDisk();
   return {
     disk,
     buildSettings: { appVersion: '1.0.0', platform: 'ios', partnerIds: {} },
-    bundledContent,
+    bundledContent: smallBundledContent,
     openDatabase: disk.openDatabase,
     deleteDatabase: disk.deleteDatabase,
     clock: createFakeClock(),

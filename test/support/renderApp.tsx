@@ -1,8 +1,12 @@
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { bundledContent } from '../../src/adapters/native/bundledContent';
 import { App } from '../../src/app/App';
 import { startApp } from '../../src/app/startApp';
 import { createTestServices } from './createTestServices';
+
+// Animations and list batches would otherwise update the screen between a test's steps. `findBy` queries advance time.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -16,6 +20,11 @@ export async function renderApp({ services = createTestServices(), trip = {}, se
   await seedData?.(stores);
   await stopApp();
   return launchApp(services);
+}
+
+/** `renderApp` with the content pack that ships. */
+export function renderAppWithDictionary(options = {}) {
+  return renderApp({ ...options, services: createTestServices({ bundledContent }) });
 }
 
 /** Renders the whole app on whatever `services` holds: a fresh install by default. */
