@@ -1,7 +1,7 @@
 import babel from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { fakeBackendPlugin } from './dev/fakeBackendPlugin.ts';
+import { fakeBackendPlugin } from './dev/fakeBackendPlugin.mts';
 
 // Libraries ship their browser code as '.web.js'. The app has no platform files of its own.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];

@@ -17,12 +17,12 @@ const OVERVIEW_POINT_SPACING = 0.6 * UNITS_PER_DEGREE;
 const COARSE_LEVEL: DetailLevel = {
   bounds: WORLD_BOUNDS,
   tileSize: 31 * UNITS_PER_DEGREE,
-  pointSpacing: 0.22 * UNITS_PER_DEGREE,
+  pointSpacing: 0.32 * UNITS_PER_DEGREE,
 };
 const FINE_LEVEL: DetailLevel = {
   bounds: projectBounds({ west: 52, south: 0, east: 155, north: 65 }),
   tileSize: 8 * UNITS_PER_DEGREE,
-  pointSpacing: 0.045 * UNITS_PER_DEGREE,
+  pointSpacing: 0.07 * UNITS_PER_DEGREE,
 };
 /** Neighbouring tiles overlap, or antialiasing would show a seam between them. */
 const TILE_OVERLAP = 4;

@@ -39,11 +39,11 @@ describe('exact matches', () => {
   });
 
   it('gives every name and alias the ingredients that its dish has in the dictionary', () => {
-    const summarize = ({ dish, matchType, ingredients }) => JSON.stringify([dish?.id, matchType, ingredients]);
+    const summarizeItem = ({ dish, matchType, ingredients }) => JSON.stringify([dish?.id, matchType, ingredients]);
 
     const mismatches = dictionary.dishes.flatMap(dish => {
-      const expected = summarize(createDishItem(dish, menuIndex));
-      return [dish.zh, ...dish.aliases].filter(name => summarize(analyzeItem(name) ?? {}) !== expected);
+      const expected = summarizeItem(createDishItem(dish, menuIndex));
+      return [dish.zh, ...dish.aliases].filter(name => summarizeItem(analyzeItem(name) ?? {}) !== expected);
     });
 
     expect(mismatches).toEqual([]);
