@@ -13,7 +13,7 @@ export function createDishItem(dish: Dish, menuIndex: MenuIndex): MenuItem {
     en: dish.en,
     matchType: 'exact',
     dish,
-    words: [{ zh: dish.zh, en: dish.en, ingredients: usual }],
+    words: [{ zh: dish.zh, en: dish.en, isCorrected: false, ingredients: usual }],
     unknownText: '',
     prices: [],
     frame: null,

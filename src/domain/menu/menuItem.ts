@@ -18,6 +18,8 @@ export interface MenuWord {
   zh: string;
   /** Null for text that is not in the dictionary. */
   en: string | null;
+  /** `zh` is the analyzer's correction of a misread word. */
+  isCorrected: boolean;
   /** What the word states, not what it only suggests. */
   ingredients: Ingredient[];
 }

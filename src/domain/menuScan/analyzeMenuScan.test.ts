@@ -61,6 +61,10 @@ it('lists an item with no known word last', () => {
   expect(summarizeItems(analyzePages(['丯乁 12'], ['回锅肉 38']))).toEqual(['回锅肉 38', '丯乁 12']);
 });
 
+it('lists an item whose known words name no food last', () => {
+  expect(summarizeItems(analyzePages(['页地 12'], ['回锅肉 38']))).toEqual(['回锅肉 38', '页地 12']);
+});
+
 it('keeps an item with no known word in order when it has a warning', () => {
   expect(summarizeItems(analyzePages(['丯乁 12元（含花生）'], ['回锅肉 38']))).toEqual(['丯乁 12', '回锅肉 38']);
 });

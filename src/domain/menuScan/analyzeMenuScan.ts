@@ -1,5 +1,4 @@
 import type { MenuIndex } from '../menu/buildMenuIndex';
-import { hasWarning } from '../menu/hasWarning';
 import type { MenuItem } from '../menu/menuItem';
 import { uniteIngredients } from '../menu/uniteIngredients';
 import type { MenuScanPage } from './menuScan';
@@ -41,8 +40,9 @@ export function listPhotoPages(pages: readonly AnalyzedPage[]): PhotoPage[] {
   return pages.filter((page): page is PhotoPage => page.photoFileName !== null);
 }
 
-function isLikelyNoise(item: MenuItem): boolean {
-  return item.matchType === 'none' && !hasWarning(item);
+/** Nothing in the text points to a food. */
+function isLikelyNoise({ ingredients }: MenuItem): boolean {
+  return ingredients.usual.length === 0 && ingredients.optional.length === 0;
 }
 
 /** A screenshot can cut off a dish's price or description, so a repeat adds what it has. */

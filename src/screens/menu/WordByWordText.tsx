@@ -28,6 +28,7 @@ export const WordByWordText = observer(function WordByWordText({ words }: { word
           ) : (
             (word.en ?? `${word.zh}?`)
           )}
+          {word.isCorrected && ` (approximate: ${word.zh})`}
         </Fragment>
       ))}
     </Text>

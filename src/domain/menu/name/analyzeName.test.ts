@@ -133,6 +133,10 @@ describe('names that are not dishes', () => {
     expect(analyzeItem('帆鹅肉').words).toMatchObject([{ en: 'sail' }, { en: 'goose' }]);
   });
 
+  it('marks the word that it corrected', () => {
+    expect(analyzeItem('关头').words).toMatchObject([{ zh: '羊头', isCorrected: true }]);
+  });
+
   it('does not take literal readings for a match', () => {
     expect(analyzeItem('帆镜')).toMatchObject({ matchType: 'none', en: '' });
   });

@@ -30,7 +30,9 @@ const MAX_GENERIC_NAME_LENGTH = 2;
 /** `text` is `sourceText`, normalised. */
 export function analyzeName(sourceText: string, text: string, menuIndex: MenuIndex): NameAnalysis {
   const readings: Reading[] = [];
-  const phrases = splitPhrases(text).map(phrase => {
+  const literalPhrases = splitPhrases(text);
+  const literalText = literalPhrases.map(phrase => phrase.text).join('');
+  const phrases = literalPhrases.map(phrase => {
     const literalReading = readPhrase(phrase.text, menuIndex);
     const correctedReading = correctPhrase(literalReading, menuIndex);
     // The literal reading keeps its warnings, in case the correction is wrong.
@@ -50,7 +52,7 @@ export function analyzeName(sourceText: string, text: string, menuIndex: MenuInd
     en: dish?.en ?? translateName(sourceText, phrases, segments, menuIndex),
     matchType: getMatchType(dish, segments, readings.length > phrases.length),
     dish,
-    words: segments.filter(({ zh }) => zh !== ' ').map(segment => createWord(segment, menuIndex)),
+    words: segments.filter(({ zh }) => zh !== ' ').map(segment => createWord(segment, literalText, menuIndex)),
     unknownText: joinSegments(unknownSegments),
     prices: [],
     frame: null,
@@ -107,11 +109,12 @@ function getMatchType(dish: Dish | null, segments: Segment[], isCorrected: boole
   return segments.some(segment => !isUnexplained(segment) && (segment.term ?? segment.dish)) ? 'partial' : 'none';
 }
 
-function createWord(segment: Segment, menuIndex: MenuIndex): MenuWord {
+function createWord(segment: Segment, literalText: string, menuIndex: MenuIndex): MenuWord {
   const entry = segment.term ?? segment.dish;
   return {
     zh: segment.zh,
     en: segment.term || segment.kind === 'quantity' ? translateSegment(segment, menuIndex) : (segment.dish?.en ?? null),
+    isCorrected: entry !== undefined && !literalText.includes(segment.zh),
     ingredients: entry ? getIngredients(entry.ingredientIds, menuIndex) : [],
   };
 }
