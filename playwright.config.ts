@@ -1,18 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
+import { findChromium } from './scripts/findChromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
-
-function findChromium(): string {
-  const commandPaths = ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-    which.sync(name, { nothrow: true }),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? commandPaths.find(commandPath => commandPath !== null);
-  if (!executablePath) {
-    throw new Error('No chromium on PATH. Install it, or set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
 
 export default defineConfig({
   fullyParallel: true,

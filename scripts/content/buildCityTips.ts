@@ -3,6 +3,7 @@ import { cityTipSchema, type CityTip } from '../../src/domain/cities/cityTip';
 import type { Dish } from '../../src/domain/menu/dictionary';
 import { assertUnique } from './assertUnique';
 import { ContentError } from './ContentError';
+import { indexDishIdsByName } from './indexDishIdsByName';
 import { listCellSchema, readTable } from './readTable';
 
 const { shape } = cityTipSchema;
@@ -21,7 +22,7 @@ export function buildCityTips(
   const rows = readTable(path.join(contentDirectory, 'city-tips.tsv'), rowSchema);
   assertUnique(rows, 'city', row => [row.city]);
   const knownCityIds = new Set(cityIds);
-  const dishIdsByName = new Map(dishes.flatMap(({ id, zh, aliases }) => [zh, ...aliases].map(name => [name, id])));
+  const dishIdsByName = indexDishIdsByName(dishes);
 
   return rows.map(row => {
     if (!knownCityIds.has(row.city)) {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { chromium, type Browser } from '@playwright/test';
-import which from 'which';
+import { findChromium } from '../findChromium';
 
 interface Rendition {
   sourceFileName: string;
@@ -59,7 +59,7 @@ const RENDITIONS: Rendition[] = [
 ];
 
 async function renderArtwork(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     for (const rendition of RENDITIONS) {
       await writeRendition(browser, rendition);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { action, makeObservable, observableRef } from 'mobx';
 import { checkManifest, type ManifestStatus } from '../domain/content/checkManifest';
 import { parseContentPack } from '../domain/content/parseContentPack';
@@ -6,7 +7,7 @@ import type { ContentStore } from './ContentStore';
 import type { DeviceStore } from './DeviceStore';
 import type { PreferenceStore } from './PreferenceStore';
 
-const AUTOMATIC_CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const AUTOMATIC_CHECK_INTERVAL_MS = millisecondsInDay;
 
 type UpdateOutcome = Exclude<ManifestStatus, 'available'> | 'installed' | 'unreachable' | 'damaged' | 'installFailed';
 

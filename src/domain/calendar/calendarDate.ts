@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -5,8 +6,6 @@ import { parseISO } from 'date-fns/parseISO';
 export type CalendarDate = string;
 
 export const CHINA_UTC_OFFSET_MINUTES = 480;
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export function getCalendarDate(timestamp: number, utcOffsetMinutes: number): CalendarDate {
   return toLocalIsoString(timestamp, utcOffsetMinutes).slice(0, 10);
@@ -18,17 +17,17 @@ export function formatTime(timestamp: number, utcOffsetMinutes: number): string 
 }
 
 function toLocalIsoString(timestamp: number, utcOffsetMinutes: number): string {
-  return new Date(timestamp + utcOffsetMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+  return new Date(timestamp + utcOffsetMinutes * millisecondsInMinute).toISOString();
 }
 
 // `Date.parse` reads a CalendarDate as UTC midnight, where every day has the same length.
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getCalendarDate(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY, 0);
+  return getCalendarDate(Date.parse(date) + dayCount * millisecondsInDay, 0);
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 const DATE_PATTERNS = {

@@ -1,7 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getCalendarDate, type CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { DatePickerProps } from '../../../services/DatePicker';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /**
  * Converts the dates in `props` to noon in the system's time zone, where daylight saving cannot change the day.
@@ -12,7 +11,7 @@ export function getPickerDates(
   utcOffsetMinutes: number,
 ) {
   const getNoon = (date: CalendarDate) =>
-    new Date(Date.parse(`${date}T12:00:00Z`) - utcOffsetMinutes * MILLISECONDS_PER_MINUTE);
+    new Date(Date.parse(`${date}T12:00:00Z`) - utcOffsetMinutes * millisecondsInMinute);
   return {
     value: getNoon(value),
     minimumDate: minimumDate ? getNoon(minimumDate) : undefined,

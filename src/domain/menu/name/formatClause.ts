@@ -1,3 +1,4 @@
+import { formatList } from '../../text/formatList';
 import type { Clause, Word } from './buildClauses';
 import { hasWords } from './hasWords';
 import { toSingular } from './toSingular';
@@ -106,10 +107,6 @@ function formatWithSides(foods: string[]): string {
 
 function chooseConjunction(food: string): string {
   return food.includes(' with ') ? 'and' : 'with';
-}
-
-function formatList(values: string[]): string {
-  return values.length > 1 ? `${values.slice(0, -1).join(', ')} and ${values.at(-1)}` : (values[0] ?? '');
 }
 
 function listEnglish(words: Word[]): string[] {

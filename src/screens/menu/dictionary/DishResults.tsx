@@ -11,14 +11,13 @@ import type { DishSearchIndex } from '../../../domain/dishSearch/buildDishSearch
 import { filterDishes, NO_DISH_FILTERS, type DishFilters } from '../../../domain/dishSearch/filterDishes';
 import { searchDishes } from '../../../domain/dishSearch/searchDishes';
 import type { MenuIndex } from '../../../domain/menu/buildMenuIndex';
+import { countIdeographs } from '../../../domain/menu/countIdeographs';
 import { createDishItem } from '../../../domain/menu/createDishItem';
 import type { Dish } from '../../../domain/menu/dictionary';
 import { formatCount } from '../../../domain/text/formatCount';
 import { useStores } from '../../../hooks/useStores';
 import { spacing } from '../../../theme/spacing';
 import { MenuItemCard } from '../MenuItemCard';
-
-const CHINESE_CHARACTER = /[\u3400-\u9fff]/;
 
 interface DishResultsProps {
   query: string;
@@ -47,7 +46,7 @@ export const DishResults = observer(function DishResults({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, filters]);
 
-  const analyzeButton = CHINESE_CHARACTER.test(query) && (
+  const analyzeButton = countIdeographs(query) > 0 && (
     <Button label="Read it word by word" onPress={() => navigation.navigate('PasteMenu', { text: query })} />
   );
   const header = matches.isApproximate ? (
